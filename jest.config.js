@@ -1,0 +1,45 @@
+const nodeProject = {
+  testEnvironment: 'node',
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      {
+        configFile: false,
+        presets: [
+          ['@babel/preset-env', { targets: { node: 'current' } }],
+          '@babel/preset-typescript',
+        ],
+      },
+    ],
+  },
+};
+
+const reactNativeProject = {
+  preset: '@react-native/jest-preset',
+  // These packages resolve to ES modules or untranspiled source under React Native.
+  transformIgnorePatterns: [
+    'node_modules/(?!(@?react-native|@react-navigation|@reduxjs|react-redux|immer|uuid))',
+  ],
+};
+
+/** Each project is one directory of `__tests__/`. */
+function defineProject(name, baseConfig) {
+  return {
+    ...baseConfig,
+    displayName: name,
+    roots: [`<rootDir>/__tests__/${name}`],
+    testMatch: ['**/*.test.[jt]s?(x)'],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    defineProject('unit', nodeProject),
+    defineProject('app', reactNativeProject),
+    defineProject('phone', reactNativeProject),
+    defineProject('server', nodeProject),
+    defineProject('browser', nodeProject),
+    defineProject('release', nodeProject),
+  ],
+};
