@@ -3,6 +3,7 @@ import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
 import type { Topic } from '../../contract/nudge';
 import type { AiClient } from './ai/aiClient';
+import type { UsageLimits } from './domain/usage';
 
 /** Fields are codes and numbers. They never hold speech, transcripts, facts or keys. */
 export type LogFields = Record<string, string | number | boolean | null>;
@@ -31,6 +32,7 @@ export interface ServerDependencies {
   ai: AiClient;
   clock: { getEpochMs(): number };
   logger: Logger;
+  limits: UsageLimits;
   /** Without it, a nudge is shown on Home only and never counts as unopened. */
   nudgeDelivery?: NudgeDelivery;
 }
