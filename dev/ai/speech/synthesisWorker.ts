@@ -1,0 +1,4 @@
+import { runFlite } from './flite';
+import { serveTasks } from './workerProcess';
+
+serveTasks(runFlite);

@@ -1,0 +1,24 @@
+import { decodeWav } from '../wav';
+import type { SynthesisRequest } from './flite';
+import { startWorkerProcess } from './workerProcess';
+
+export interface Synthesizer {
+  /** Returns mono samples at `SAMPLE_RATE_HZ`. Hangul and emoji in `text` are skipped. */
+  synthesizeSpeech(text: string, speed?: number): Promise<Int16Array>;
+  stop(): Promise<void>;
+}
+
+/** Resolves once the voice is loaded and has run. */
+export async function createSynthesizer(): Promise<Synthesizer> {
+  const worker = startWorkerProcess<SynthesisRequest, Uint8Array>(
+    require.resolve('./synthesisWorker'),
+  );
+  const synthesizer: Synthesizer = {
+    async synthesizeSpeech(text, speed = 1) {
+      return decodeWav(await worker.runTask({ text, speed })).samples;
+    },
+    stop: worker.stop,
+  };
+  await synthesizer.synthesizeSpeech('The voice is ready.');
+  return synthesizer;
+}
