@@ -11,15 +11,18 @@ import {
   FILLERS,
   KOREAN_AMBIGUOUS_ENDING_PATTERN,
   KOREAN_OPEN_ENDING_PATTERN,
+  NOUN_CONJUNCTIONS,
   OPENING_PHRASES,
   PERSONAL_PRONOUNS,
   PREMODIFIERS,
   PREPOSITIONS,
   QUESTION_WORDS,
   RESPONSE_WORDS,
+  STANDALONE_WORDS,
   SUBJECTS,
   TRANSITIVE_VERBS,
   WAIT_REQUEST_PATTERN,
+  WAIT_STATEMENT_PATTERN,
 } from './endOfTurnWords';
 import type { Level } from './primitives';
 import { splitWords } from './text';
@@ -58,12 +61,7 @@ function endsWithWaitRequest(words: string[]): boolean {
   const text = words
     .filter(word => !isFiller(word) && word !== 'please')
     .join(' ');
-  return (
-    WAIT_REQUEST_PATTERN.test(text) &&
-    !/\b(?:can't|cannot|can|will|i'll|long|(?:have|has|had|like|want|need) to) wait$/.test(
-      text,
-    )
-  );
+  return WAIT_REQUEST_PATTERN.test(text) && !WAIT_STATEMENT_PATTERN.test(text);
 }
 
 /** "Yes, I do" or "No, I'm not". */
@@ -87,6 +85,20 @@ function endsWithOpenQuestion(words: string[]): boolean {
   return questionIndex >= 0 && inversionIndex > questionIndex;
 }
 
+/** "But it" or "because my boss": a new clause has its subject and no verb yet. */
+function endsWithBareSubject(words: string[]): boolean {
+  if (isInClass(words.at(-1), PERSONAL_PRONOUNS)) {
+    return isInClass(words.at(-2), CONJUNCTIONS);
+  }
+  const [conjunction, determiner] = words.slice(-3);
+  const joinsNouns = isInClass(conjunction, NOUN_CONJUNCTIONS);
+  return (
+    isInClass(conjunction, CONJUNCTIONS) &&
+    isInClass(determiner, DETERMINERS) &&
+    !joinsNouns
+  );
+}
+
 function classifyEnding(text: string): Ending {
   const words = splitWords(text);
   const lastWord = words.at(-1);
@@ -103,6 +115,7 @@ function classifyEnding(text: string): Ending {
     isFiller(lastWord) ||
     isInClass(lastWord, DETERMINERS, CONJUNCTIONS, SUBJECTS, PREMODIFIERS) ||
     endsWithPhrase(words, OPENING_PHRASES) ||
+    endsWithBareSubject(words) ||
     KOREAN_OPEN_ENDING_PATTERN.test(lastWord)
   ) {
     return 'incomplete';
@@ -110,11 +123,14 @@ function classifyEnding(text: string): Ending {
   if (isInClass(lastWord, PREPOSITIONS, AUXILIARIES, TRANSITIVE_VERBS)) {
     return endsWithOpenQuestion(words) ? 'complete' : 'incomplete';
   }
+  if (isInClass(lastWord, STANDALONE_WORDS, QUESTION_WORDS)) {
+    return words.length === 1 ? 'complete' : 'ambiguous';
+  }
   if (
     AMBIGUOUS_ENDINGS.has(lastWord) ||
     KOREAN_AMBIGUOUS_ENDING_PATTERN.test(lastWord)
   ) {
-    return 'ambiguous';
+    return endsWithOpenQuestion(words) ? 'complete' : 'ambiguous';
   }
   return 'complete';
 }

@@ -6,7 +6,7 @@ function createWordSet(words: string): ReadonlySet<string> {
 
 /** Hesitation sounds, without repeated letters: "um" also stands for "umm" and "uum". */
 export const FILLERS = createWordSet(`
-  uh um uhm un ur urm urn u er erm eh em ehm e ah ahm m hm
+  uh um uhm un ur urm urn u er erm eh em ehm e ah ahm m n hm hum
   음 으음 어 아 에 그 저 뭐 저기 그게 뭐지 뭐더라 뭐였지 뭐냐 뭐랄까
 `);
 
@@ -20,6 +20,9 @@ export const CONJUNCTIONS = createWordSet(`
   and but or so because cause if unless although whether whereas than
   그리고 그래서 그런데 근데 하지만 그러면 그러니까 그니까 왜냐하면 아니면
 `);
+
+/** The conjunctions that also join two nouns. */
+export const NOUN_CONJUNCTIONS = createWordSet('and or than');
 
 /** A predicate must follow. "You" and "it" are absent, because they are also objects. */
 export const SUBJECTS = createWordSet(`
@@ -58,12 +61,22 @@ export const TRANSITIVE_VERBS = createWordSet(`
   went become became feel felt called
 `);
 
-/** Words that end a sentence about as often as they continue one. */
+/**
+ * Words that end a sentence about as often as they continue one: determiners that are also
+ * pronouns, prepositions that are also particles, verbs with an optional object, interjections.
+ */
 export const AMBIGUOUS_ENDINGS = createWordSet(`
-  that this these those some any many most other another his
-  what which who where when how while on after not
-  then also maybe probably actually usually sometimes always really only
+  that this these those his some any many more most other another last next
+  on after before while not
+  think thought guess say go going see watch watched play played
   well oh
+`);
+
+/** Ambiguous after other words, and a whole answer alone. */
+export const STANDALONE_WORDS = createWordSet(`
+  then also maybe probably actually really definitely only still
+  always usually often sometimes never
+  mhm mhmm huh
 `);
 
 export const QUESTION_WORDS = createWordSet(`
@@ -86,7 +99,7 @@ export const CLOSING_PHRASES = [
   'guess so',
   'so so',
   'or so',
-  'and so on',
+  'so on',
   'as well',
   'very well',
   'went well',
@@ -95,6 +108,11 @@ export const CLOSING_PHRASES = [
   'why not',
   'of course not',
   'like that',
+  'i see',
+  'to do',
+  'and you',
+  'see you then',
+  'have to go',
 ];
 
 /** Set phrases that announce more speech. */
@@ -113,6 +131,10 @@ export const OPENING_PHRASES = [
 /** Phrases with which the learner asks for time. */
 export const WAIT_REQUEST_PATTERN =
   /(?:^| )(?:(?:wait|just|give me) (?:a|one) (?:sec|second|moment|minute)|one (?:sec|moment)|wait|(?:hold|hang) on|let me think|(?:잠깐|잠시)만?요?|기다려 ?(?:줘|봐|주세)?요?)$/;
+
+/** "Wait" inside a statement, as in "I can't wait" or "We had to wait a minute". */
+export const WAIT_STATEMENT_PATTERN =
+  /\b(?:can't|cannot|couldn't|can|will|i'll|long|(?:have|has|had|need|want|like) to) wait(?: a \w+)?$/;
 
 /** Korean connective endings and particles that rarely end a noun. "-ㅂ니까" asks a question. */
 export const KOREAN_OPEN_ENDING_PATTERN =
