@@ -8,7 +8,7 @@ import {
   CLOSING_PHRASES,
   CONJUNCTIONS,
   DETERMINERS,
-  FILLERS,
+  isFiller,
   KOREAN_AMBIGUOUS_ENDING_PATTERN,
   KOREAN_OPEN_ENDING_PATTERN,
   NOUN_CONJUNCTIONS,
@@ -45,10 +45,6 @@ function isInClass(
   ...wordClasses: ReadonlySet<string>[]
 ): boolean {
   return wordClasses.some(wordClass => wordClass.has(word ?? ''));
-}
-
-function isFiller(word: string | undefined): boolean {
-  return isInClass(word?.replace(/(.)\1+/g, '$1'), FILLERS);
 }
 
 function endsWithPhrase(words: string[], phrases: string[]): boolean {

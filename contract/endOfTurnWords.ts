@@ -1,14 +1,18 @@
 /** The word classes that the end-of-turn rule reads, as `splitWords` spells them. */
 
-function createWordSet(words: string): ReadonlySet<string> {
+export function createWordSet(words: string): ReadonlySet<string> {
   return new Set(words.trim().split(/\s+/));
 }
 
 /** Hesitation sounds, without repeated letters: "um" also stands for "umm" and "uum". */
-export const FILLERS = createWordSet(`
+const FILLERS = createWordSet(`
   uh um uhm un ur urm urn u er erm eh em ehm e ah ahm m n hm hum
   음 으음 어 아 에 그 저 뭐 저기 그게 뭐지 뭐더라 뭐였지 뭐냐 뭐랄까
 `);
+
+export function isFiller(word: string): boolean {
+  return FILLERS.has(word.replace(/(.)\1+/g, '$1'));
+}
 
 /** A noun must follow. */
 export const DETERMINERS = createWordSet(`
