@@ -1,5 +1,9 @@
 import { z } from 'zod';
 import type { Clock, Connectivity } from '../../app/engine/ports';
+import {
+  createLocalStore,
+  DEVICE_OWNER,
+} from '../../app/services/localStoreService';
 import type { KeyValueStorage, PushGateway } from '../../app/types/services';
 import type { Topic } from '../../contract/nudge';
 import {
@@ -28,6 +32,7 @@ export function createLocalPushGateway({
   connectivity,
   showNotification,
 }: LocalPushOptions): PushGateway {
+  const store = createLocalStore(storage, DEVICE_OWNER);
   const openHandlers = new Set<(topic: Topic) => void>();
   let launchTopic: Topic | null = null;
 
@@ -41,7 +46,7 @@ export function createLocalPushGateway({
   }
 
   async function fetchNotifications(): Promise<LocalNotification[]> {
-    const pushToken = await storage.getItem(TOKEN_KEY);
+    const pushToken = await store.readValue(TOKEN_KEY, z.string());
     if (pushToken === null || !connectivity.isOnline()) {
       return [];
     }
@@ -63,9 +68,9 @@ export function createLocalPushGateway({
   return {
     register: async () => {
       const pushToken =
-        (await storage.getItem(TOKEN_KEY)) ??
+        (await store.readValue(TOKEN_KEY, z.string())) ??
         `local-${Math.random().toString(36).slice(2)}`;
-      await storage.setItem(TOKEN_KEY, pushToken);
+      await store.writeValue(TOKEN_KEY, pushToken);
       return pushToken;
     },
     onOpen: handler => {

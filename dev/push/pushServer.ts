@@ -1,12 +1,13 @@
-import { once } from 'node:events';
+import http from 'node:http';
 import express from 'express';
+import { startHttpServer } from '../stack/httpServer';
 import {
   localNotificationSchema,
   type LocalNotification,
 } from './localNotification';
 
 /** Stands in for a push vendor: queues each token's notifications until its device polls. */
-export async function startPushServer(
+export function startPushServer(
   host: string,
   port: number,
 ): Promise<{ stop(): Promise<void> }> {
@@ -25,12 +26,5 @@ export async function startPushServer(
       queues.delete(pushToken);
     });
 
-  const server = app.listen(port, host);
-  await once(server, 'listening');
-  return {
-    stop: async () => {
-      server.close().closeAllConnections();
-      await once(server, 'close');
-    },
-  };
+  return startHttpServer(http.createServer(app), host, port);
 }
