@@ -23,7 +23,7 @@ Output one JSON object and nothing else:
 {"correction": {"original": "...", "suggestion": "...", "note": "..."}}
 
 - original: the one sentence or clause that holds the mistake, copied exactly from "learnerText".
-- suggestion: the same words as the learner should say them, from the learner's point of view. Change as little as possible, and use the form that the friend used.
+- suggestion: the same words as the learner should say them, from the learner's point of view. Change as little as possible, leave Korean words as they are, and use the form that the friend used.
 - note: one short, kind reason, with no score or exercise. Write it in English if "noteLanguage" is "en", and in friendly Korean (해요체) if it is "ko".
 
 Output {"correction": null} if the learner's English is acceptable in casual speech, or if the friend's answer corrects nothing. These are never mistakes: punctuation, capitals, spelling, fillers, repeated words, fragments, Korean words, and words that the speech recognizer probably misheard.`;
