@@ -1,4 +1,5 @@
 import { splitWords } from '../../../contract/text';
+import { mentionsSelfHarm } from './selfHarm';
 
 const DISTANCE = String.raw`(\S+ ){1,4}(meters|metres|m|feet|yards|kilometers?|kilometres?|km|miles?)`;
 const MANEUVER = '(turn|keep|bear|merge|exit|take the|make a|use the)';
@@ -28,6 +29,7 @@ export function isAnnouncement(text: string): boolean {
   const words = splitWords(text).join(' ');
   return (
     !LEARNER_FRAME.test(words) &&
+    !mentionsSelfHarm(text) &&
     ANNOUNCEMENT_PATTERNS.some(pattern => pattern.test(words))
   );
 }

@@ -1,27 +1,16 @@
-import { decodeSpeech, SAMPLE_RATE_HZ } from '../../../contract/audio';
-import { isLikelyComplete } from '../../../contract/endOfTurn';
+import { SAMPLE_RATE_HZ } from '../../../contract/audio';
 import { ApiError } from '../../../contract/errors';
 import { MAX_SESSION_SEC } from '../../../contract/limits';
 import { sessionSchema } from '../../../contract/session';
-import { joinText, sumTextLengths } from '../../../contract/text';
+import { sumTextLengths } from '../../../contract/text';
 import type {
-  ReplyMode,
   TurnEvent,
   VoiceTurnRequest,
   VoiceTurnResponse,
 } from '../../../contract/turn';
-import { TRANSCRIPTION_HINT } from '../ai/prompts/transcriptionHint';
-import {
-  sendRepeatRequest,
-  sendReply,
-  sendSilenceQuestion,
-  type Turn,
-} from '../ai/reply';
+import { runTurn, type TurnRequest } from '../ai/turn';
 import type { ServerDependencies } from '../dependencies';
-import {
-  filterTranscript,
-  type FilteredTranscript,
-} from '../domain/transcriptFilter';
+import type { Usage } from '../domain/usage';
 import { getSessionRef, getUserRef } from '../store/paths';
 import { reserveUsage } from '../store/usageStore';
 
@@ -50,33 +39,19 @@ async function checkSessionIsLive(
   }
 }
 
-async function sendTranscript(
-  { ai, sendEvent }: Turn,
-  samples: Int16Array,
-): Promise<FilteredTranscript> {
-  const rawText = await ai.transcribeSpeech(samples);
-  const transcript = filterTranscript(rawText, TRANSCRIPTION_HINT);
-  sendEvent({ type: 'transcript', text: transcript.text });
-  return transcript;
-}
-
-async function respondToSpeech(
-  turn: Turn,
-  precedingText: string,
-  samples: Int16Array | null,
-  replyMode: ReplyMode,
-): Promise<VoiceTurnResponse['outcome']> {
-  const transcript = samples && (await sendTranscript(turn, samples));
-  const learnerText = joinText(precedingText, transcript?.text ?? '');
-  if (replyMode === 'never') {
-    return 'noReply';
+function calculateUsage(request: TurnRequest): Usage {
+  const { facts, recentLines } = request.context;
+  const contextLength = sumTextLengths([...facts, ...recentLines]);
+  if (request.kind === 'silence') {
+    return { callCount: 1, audioSec: 0, textLength: contextLength };
   }
-  if (!learnerText && transcript?.isUnintelligible) {
-    await sendRepeatRequest(turn);
-    return 'replied';
-  }
-  const isComplete = replyMode === 'always' || isLikelyComplete(learnerText);
-  return learnerText && isComplete ? sendReply(turn, learnerText) : 'noReply';
+  // μ-law has one byte per sample.
+  const sampleCount = Buffer.byteLength(request.audio ?? '', 'base64');
+  return {
+    callCount: 1,
+    audioSec: sampleCount / SAMPLE_RATE_HZ,
+    textLength: contextLength + request.precedingText.length,
+  };
 }
 
 /** Stores nothing but its usage, so the phone can drop or repeat a call. */
@@ -91,29 +66,9 @@ export async function handleVoiceTurn(
     await getUserRef(dependencies.firestore, uid).get();
     return { outcome: 'noReply' };
   }
-
-  const { context } = request;
-  const speech = request.kind === 'speech' ? request : null;
-  const samples = speech?.audio ? decodeSpeech(speech.audio) : null;
-  const usage = {
-    callCount: 1,
-    audioSec: (samples?.length ?? 0) / SAMPLE_RATE_HZ,
-    textLength:
-      sumTextLengths([...context.facts, ...context.recentLines]) +
-      (speech?.precedingText.length ?? 0),
-  };
   await Promise.all([
-    reserveUsage(dependencies, uid, usage),
-    checkSessionIsLive(dependencies, uid, context.sessionId),
+    reserveUsage(dependencies, uid, calculateUsage(request)),
+    checkSessionIsLive(dependencies, uid, request.context.sessionId),
   ]);
-
-  const turn = { ai: dependencies.ai, context, sendEvent };
-  if (!speech) {
-    await sendSilenceQuestion(turn);
-    return { outcome: 'replied' };
-  }
-  const { precedingText, replyMode } = speech;
-  return {
-    outcome: await respondToSpeech(turn, precedingText, samples, replyMode),
-  };
+  return runTurn(dependencies.ai, request, sendEvent);
 }
