@@ -107,6 +107,18 @@ describe("the learner's quota", () => {
     ]);
   });
 
+  test('counts nothing when the precondition fails', async () => {
+    const error = new Error('Precondition failed');
+
+    await expect(
+      reserveUsage(dependencies, uid, ONE_CALL, () => Promise.reject(error)),
+    ).rejects.toBe(error);
+
+    expect(await readUsageByDate(dependencies, uid)).toEqual({
+      '2027-03-09': NO_USAGE,
+    });
+  });
+
   test('starts again at UTC midnight and keeps no past day', async () => {
     await reserveUsage(dependencies, uid, USAGE_PER_MINUTE);
     dependencies.clock.setTime('2027-03-10T00:00:00Z');

@@ -86,3 +86,24 @@ export async function createLearner(
   });
   return uid;
 }
+
+/** Returns the user document and every document under it, keyed by path. */
+export async function readLearnerDocuments(
+  { firestore }: ServerDependencies,
+  uid: string,
+) {
+  const userRef = getUserRef(firestore, uid);
+  const collections = await userRef.listCollections();
+  const results = await Promise.all(
+    collections.map(collection => collection.get()),
+  );
+  const snapshots = [
+    await userRef.get(),
+    ...results.flatMap(result => result.docs),
+  ];
+  return Object.fromEntries(
+    snapshots
+      .filter(snapshot => snapshot.exists)
+      .map(snapshot => [snapshot.ref.path, snapshot.data()]),
+  );
+}

@@ -30,7 +30,8 @@ interface Counters {
 
 /**
  * Counts `usage` against the learner's and the project's quota for the UTC day. Call it before any
- * AI request. Throws `accountDeleted` or `quotaExceeded`, and then counts nothing.
+ * AI request. Throws `accountDeleted`, `quotaExceeded` or the error of `checkPrecondition`, which
+ * runs in the same round trip as the reads, and then counts nothing.
  *
  * It increments first and reads second, so each call sees every call that was accepted before it.
  * A transaction would take as many round trips, and overlapping calls would abort each other.
@@ -39,6 +40,7 @@ export async function reserveUsage(
   dependencies: ServerDependencies,
   uid: string,
   usage: Usage,
+  checkPrecondition?: () => Promise<void>,
 ): Promise<void> {
   const { firestore, clock, limits } = dependencies;
   const counters = selectCounters(dependencies, uid);
@@ -47,6 +49,7 @@ export async function reserveUsage(
     const [user, shard] = await Promise.all([
       loadUser(firestore, uid),
       counters.shardRef.get(),
+      checkPrecondition?.(),
     ]);
     // The entry is missing if an overlapping call deleted it just after UTC midnight.
     const learnerUsage = user.usageByDate[counters.utcDate] ?? usage;
