@@ -8,14 +8,14 @@ import {
   type EndpointSettings,
 } from './aiEndpoint';
 import { createAudioClip } from './audioClip';
-import { completeJson, streamChat } from './chat';
+import { completeJson, streamChat, type ChatEndpoint } from './chat';
 import type { Prompt } from './prompts/prompt';
 import { TRANSCRIPTION_HINT } from './prompts/transcriptionHint';
 import { encodeWav } from './wav';
 
 export interface AiSettings {
   transcription: EndpointSettings;
-  chat: EndpointSettings;
+  chat: EndpointSettings & Pick<ChatEndpoint, 'reasoningEffort'>;
   speech: EndpointSettings & { voice: string };
 }
 
@@ -49,7 +49,10 @@ export function createAiClient(
     settings.transcription,
     logger,
   );
-  const chat = createAiEndpoint('chat', settings.chat, logger);
+  const chat = {
+    ...createAiEndpoint('chat', settings.chat, logger),
+    reasoningEffort: settings.chat.reasoningEffort,
+  };
   const speech = createAiEndpoint('speech', settings.speech, logger);
 
   return {
@@ -81,12 +84,12 @@ export function createAiClient(
             model: speech.model,
             voice: settings.speech.voice,
             input: text,
-            speed,
             response_format: 'wav',
           },
           { signal },
         );
-        return createAudioClip(text, Buffer.from(await response.arrayBuffer()));
+        const wav = Buffer.from(await response.arrayBuffer());
+        return createAudioClip(text, wav, speed);
       }),
   };
 }

@@ -1,5 +1,6 @@
 import type { AudioClip } from '../../../contract/audio';
 import { AiFailure } from './aiFailure';
+import { changeSpeed } from './timeStretch';
 import { decodeWav, encodeWav, type PcmAudio } from './wav';
 
 /** About -44 dBFS. */
@@ -26,16 +27,20 @@ function trimSilence({ samples, sampleRateHz }: PcmAudio): PcmAudio {
   };
 }
 
-/** Converts a speech response to a trimmed clip whose header states its real size. */
-export function createAudioClip(text: string, wav: Buffer): AudioClip {
+/** Converts a speech response to a trimmed clip at `speed`, with a header that states its real size. */
+export function createAudioClip(
+  text: string,
+  wav: Buffer,
+  speed: number,
+): AudioClip {
   const audio = decodeWav(wav);
   if (!audio?.samples.some(isAudible)) {
     throw new AiFailure('invalidAudio');
   }
-  const trimmedAudio = trimSilence(audio);
+  const clipAudio = changeSpeed(trimSilence(audio), speed);
   return {
     text,
-    wavBase64: encodeWav(trimmedAudio).toString('base64'),
-    durationMs: (trimmedAudio.samples.length * 1000) / audio.sampleRateHz,
+    wavBase64: encodeWav(clipAudio).toString('base64'),
+    durationMs: (clipAudio.samples.length * 1000) / audio.sampleRateHz,
   };
 }

@@ -2,11 +2,17 @@
  * Chat requests set no token limit or temperature, because no parameter for either is accepted by
  * every service. A timeout and `MAX_STREAM_LENGTH` bound the output instead.
  */
+import type OpenAI from 'openai';
 import { z, type ZodType } from 'zod';
 import { callEndpoint, type AiEndpoint } from './aiEndpoint';
 import { AiFailure } from './aiFailure';
 import { parseJsonOutput, removeReasoning } from './chatOutput';
 import type { Prompt } from './prompts/prompt';
+
+export interface ChatEndpoint extends AiEndpoint {
+  /** Sent as `reasoning_effort` unless it is empty. Reasoning delays the first word by seconds. */
+  reasoningEffort?: string;
+}
 
 const MAX_STREAM_LENGTH = 20_000;
 
@@ -26,6 +32,15 @@ const completionSchema = z.object({
     }),
   ),
 });
+
+function buildRequestBody(
+  { model, reasoningEffort }: ChatEndpoint,
+  { messages }: Prompt,
+): OpenAI.ChatCompletionCreateParamsNonStreaming {
+  // Each service defines its own values, so the SDK's union is too narrow.
+  const effort = (reasoningEffort || undefined) as OpenAI.ReasoningEffort;
+  return { model, messages, reasoning_effort: effort };
+}
 
 function parseCompletion(completion: unknown): {
   content: string;
@@ -47,8 +62,8 @@ function parseCompletion(completion: unknown): {
 
 /** `idleTimeoutMs` limits the wait for each piece of text. Reasoning does not reset it. */
 export async function* streamChat(
-  endpoint: AiEndpoint,
-  { messages }: Prompt,
+  endpoint: ChatEndpoint,
+  prompt: Prompt,
   idleTimeoutMs: number,
 ): AsyncGenerator<string> {
   const controller = new AbortController();
@@ -58,7 +73,7 @@ export async function* streamChat(
   let isFinished = false;
   try {
     const stream = await endpoint.client.chat.completions.create(
-      { model: endpoint.model, messages, stream: true },
+      { ...buildRequestBody(endpoint, prompt), stream: true },
       { signal: controller.signal },
     );
     for await (const chunk of stream) {
@@ -87,16 +102,15 @@ export async function* streamChat(
 }
 
 export function completeJson<Output>(
-  endpoint: AiEndpoint,
-  { messages }: Prompt,
+  endpoint: ChatEndpoint,
+  prompt: Prompt,
   schema: ZodType<Output>,
   timeoutMs: number,
 ): Promise<Output> {
   return callEndpoint(endpoint, timeoutMs, async signal => {
     const completion = await endpoint.client.chat.completions.create(
       {
-        model: endpoint.model,
-        messages,
+        ...buildRequestBody(endpoint, prompt),
         // More services support this than `json_schema`.
         response_format: { type: 'json_object' },
       },

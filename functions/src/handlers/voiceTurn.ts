@@ -66,9 +66,8 @@ export async function handleVoiceTurn(
     await getUserRef(dependencies.firestore, uid).get();
     return { outcome: 'noReply' };
   }
-  await Promise.all([
-    reserveUsage(dependencies, uid, calculateUsage(request)),
+  await reserveUsage(dependencies, uid, calculateUsage(request), () =>
     checkSessionIsLive(dependencies, uid, request.context.sessionId),
-  ]);
+  );
   return runTurn(dependencies.ai, request, sendEvent);
 }
