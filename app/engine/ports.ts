@@ -97,6 +97,7 @@ export interface AudioSession {
 
 export interface Connectivity {
   isOnline(): boolean;
+  /** Also reports a change of network, such as Wi-Fi to mobile data, with `isOnline` true. */
   subscribe(listener: (isOnline: boolean) => void): Unsubscribe;
 }
 
@@ -126,16 +127,19 @@ export interface LocalStore {
   listKeys(prefix: string): Promise<string[]>;
 }
 
+/** A session that the server has not saved yet. `startedAt` is in epoch milliseconds. */
+export type QueuedSession = RequestOf<'saveSummary'> & { startedAt: number };
+
 /** Holds each session on the phone until the server has saved it. */
 export interface SessionOutbox {
   /** Writes the running session's current state, so that it survives a crash. */
-  writeCheckpoint(request: RequestOf<'saveSummary'>): void;
+  writeCheckpoint(session: QueuedSession): void;
   /** Saves a finished session and removes its local copy. A failure keeps the copy. */
-  saveSession(
-    request: RequestOf<'saveSummary'>,
-  ): Promise<ResponseOf<'saveSummary'>>;
-  /** Retries every unsaved session except a running one. Resolves with the saved ones. */
-  saveQueuedSessions(): Promise<ResponseOf<'saveSummary'>[]>;
+  saveSession(session: QueuedSession): Promise<ResponseOf<'saveSummary'>>;
+  /** Unsaved sessions except a running one, oldest first. */
+  listQueuedSessions(): Promise<QueuedSession[]>;
+  /** Retries each queued session. Never rejects. */
+  saveQueuedSessions(): Promise<void>;
 }
 
 export interface EnginePorts {

@@ -40,7 +40,6 @@ const REASON_BY_CODE: Record<string, ErrorReason> = {
   unavailable: 'network',
   'deadline-exceeded': 'network',
   unauthenticated: 'unauthenticated',
-  'permission-denied': 'invalidRequest',
   'not-found': 'notFound',
 };
 
@@ -52,12 +51,23 @@ const NUDGE_SETTINGS: (keyof UserSettings)[] = [
   'timezone',
 ];
 
-function throwAsApiError(error: unknown): never {
+function throwAsApiError(error: unknown, deniedReason: ErrorReason): never {
   const code = error instanceof FirebaseError ? error.code : 'unknown';
+  const reason =
+    code === 'permission-denied' ? deniedReason : REASON_BY_CODE[code];
   throw new ApiError(
-    REASON_BY_CODE[code] ?? 'internal',
+    reason ?? 'internal',
     `Firestore failed with code ${code}`,
   );
+}
+
+/** The rules deny an owner's read only when the user document is missing or marked. */
+function throwReadError(error: unknown): never {
+  throwAsApiError(error, 'accountDeleted');
+}
+
+function throwWriteError(error: unknown): never {
+  throwAsApiError(error, 'invalidRequest');
 }
 
 /** Sorts by `field` descending, with the document id as the tie-breaker. */
@@ -97,7 +107,7 @@ export function createFirestoreApi(
     schema: ZodType<Value>,
   ): Promise<Value> {
     const ref = await getOwnRef(...path);
-    const snapshot = await getDocFromServer(ref).catch(throwAsApiError);
+    const snapshot = await getDocFromServer(ref).catch(throwReadError);
     if (!snapshot.exists()) {
       throw new ApiError('notFound', `${ref.path} does not exist`);
     }
@@ -111,7 +121,7 @@ export function createFirestoreApi(
   ): Promise<Value[]> {
     const source = collection(await getOwnRef(), collectionName);
     const page = await getDocsFromServer(query(source, ...constraints)).catch(
-      throwAsApiError,
+      throwReadError,
     );
     return page.docs.map(snapshot => schema.parse(snapshot.data()));
   }
@@ -128,7 +138,7 @@ export function createFirestoreApi(
         transaction.update(ref, fields);
       },
       { maxAttempts: 1 },
-    ).catch(throwAsApiError);
+    ).catch(throwWriteError);
   }
 
   return {

@@ -1,0 +1,58 @@
+import type { RequestOf, ResponseOf } from '../../contract/callables';
+import type { ErrorReason } from '../../contract/errors';
+import type { EnginePorts } from './ports';
+import { RetryingCall } from './retryingCall';
+import { QUEUED_SAVE_TIMEOUT_MS } from './sessionConfig';
+import { waitAtMost } from './timing';
+
+interface OpenerListener {
+  onSuccess(response: ResponseOf<'startSession'>): void;
+  onFailure(reason: ErrorReason): void;
+}
+
+export interface OpenerRequest {
+  /** Resolves when no attempt is in flight, so that a save cannot overtake the session's creation. */
+  cancelRequest(): Promise<void>;
+}
+
+/** Warms up `voiceTurn`, saves earlier sessions and then calls `startSession`. */
+export function requestOpener(
+  ports: EnginePorts,
+  request: RequestOf<'startSession'>,
+  listener: OpenerListener,
+): OpenerRequest {
+  const { api, clock, outbox } = ports;
+  const cancellation = new AbortController();
+  let lastAttempt: Promise<unknown> = Promise.resolve();
+  const call = new RetryingCall(ports, {
+    ...listener,
+    canRetry: () => true,
+    sendAttempt: () => {
+      const attempt = api.startSession(request);
+      lastAttempt = attempt;
+      return attempt;
+    },
+  });
+
+  // A failed warmup only makes the first turn slower.
+  api
+    .streamVoiceTurn({ kind: 'warmup' }, () => {}, cancellation.signal)
+    .catch(() => {});
+  void waitAtMost(
+    clock,
+    QUEUED_SAVE_TIMEOUT_MS,
+    outbox.saveQueuedSessions(),
+  ).then(() => {
+    if (!cancellation.signal.aborted) {
+      call.startCall();
+    }
+  });
+
+  return {
+    cancelRequest: async () => {
+      cancellation.abort();
+      call.cancelCall();
+      await Promise.allSettled([lastAttempt]);
+    },
+  };
+}

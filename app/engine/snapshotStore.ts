@@ -1,0 +1,65 @@
+import type { QueuedSession, Unsubscribe } from './ports';
+import { COUNTDOWN_MS } from './sessionConfig';
+import type { SessionSnapshot } from './types';
+
+/** Holds a session's immutable snapshot, and notifies listeners when a field changes. */
+export class SnapshotStore {
+  private readonly listeners = new Set<(snapshot: SessionSnapshot) => void>();
+  private snapshot: SessionSnapshot;
+
+  constructor(sessionId: string) {
+    this.snapshot = {
+      sessionId,
+      state: 'countdown',
+      countdownSec: COUNTDOWN_MS / 1000,
+      elapsedSec: 0,
+      activity: 'listening',
+      notice: null,
+      muted: false,
+      pauseReason: null,
+      lines: [],
+      corrections: [],
+      endReason: null,
+      saveResult: null,
+    };
+  }
+
+  getSnapshot(): SessionSnapshot {
+    return this.snapshot;
+  }
+
+  subscribe(listener: (snapshot: SessionSnapshot) => void): Unsubscribe {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  updateSnapshot(changes: Partial<SessionSnapshot>): void {
+    const keys = Object.keys(changes) as (keyof SessionSnapshot)[];
+    if (keys.some(key => changes[key] !== this.snapshot[key])) {
+      this.snapshot = { ...this.snapshot, ...changes };
+      this.listeners.forEach(listener => listener(this.snapshot));
+    }
+  }
+}
+
+export function buildQueuedSession(
+  snapshot: SessionSnapshot,
+  details: Pick<QueuedSession, 'startedAt' | 'language' | 'openerHeard'>,
+): QueuedSession {
+  return {
+    ...details,
+    sessionId: snapshot.sessionId,
+    durationSec: snapshot.elapsedSec,
+    lines: snapshot.lines.map(
+      ({ sessionId, speaker, text, lang, gloss, t }) => ({
+        sessionId,
+        speaker,
+        text,
+        lang,
+        gloss,
+        t,
+      }),
+    ),
+    corrections: [...snapshot.corrections],
+  };
+}

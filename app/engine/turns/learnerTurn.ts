@@ -1,0 +1,200 @@
+import { encodeSpeech } from '../../../contract/audio';
+import { getEndOfTurnTimeoutMs } from '../../../contract/endOfTurn';
+import type { ErrorReason } from '../../../contract/errors';
+import type { Level } from '../../../contract/primitives';
+import { joinText } from '../../../contract/text';
+import type { ReplyMode } from '../../../contract/turn';
+import type { SpeechEvent } from '../hearing/speechDetector';
+import type { CancelTimer, Clock } from '../ports';
+import type { LineWriter } from '../transcript';
+import type { Overlap } from './companionVoice';
+import type { TurnCall } from './turnCall';
+import type { TurnClient } from './turnClient';
+import {
+  DEFAULT_END_OF_TURN_TIMEOUT_MS,
+  MAX_DISCARDED_REPLY_COUNT,
+  REPLY_LEAD_TIME_MS,
+} from './turnConfig';
+import { UtteranceBuffer, type UtteranceWindow } from './utteranceBuffer';
+
+export type TurnResult =
+  /** `call.reply` is due and has its first clip. */
+  | { type: 'answered'; call: TurnCall; line: LineWriter }
+  /** Noise, a backchannel, an echo, or speech that was not meant for the companion. */
+  | { type: 'ignored' }
+  | { type: 'failed'; reason: ErrorReason };
+
+interface LearnerTurnOptions {
+  clock: Clock;
+  client: TurnClient;
+  level: Level;
+  line: LineWriter;
+  /** Set if the turn started during a reply. */
+  overlap: Overlap | null;
+  isPaused(): boolean;
+  onClosed(result: TurnResult): void;
+}
+
+/**
+ * One learner turn, from its first speech until its reply is due. Each pause starts a call, and
+ * the reply of the newest call is held until the end-of-turn timeout has passed in silence.
+ */
+export class LearnerTurn {
+  private utterance = new UtteranceBuffer();
+  private line: LineWriter;
+  private overlap: Overlap | null;
+  /** The first half of the line, if this turn continues the previous one. */
+  private continuedText = '';
+  private supersededCalls: TurnCall[] = [];
+  private call: TurnCall | null = null;
+  private isReplyExpected = false;
+  private discardedReplyCount = 0;
+  /** Null while the learner is speaking. */
+  private speechEndMs: number | null = null;
+  private cancelTimer?: CancelTimer;
+
+  constructor(private readonly options: LearnerTurnOptions) {
+    this.line = options.line;
+    this.overlap = options.overlap;
+  }
+
+  getText(): string {
+    return joinText(this.continuedText, this.utterance.getText());
+  }
+
+  isOverlapping(): boolean {
+    return this.overlap !== null;
+  }
+
+  isFullyTranscribed(): boolean {
+    return this.speechEndMs !== null && this.utterance.isFullyTranscribed();
+  }
+
+  /** Negative once the reply is overdue, and infinite while the learner is speaking. */
+  getMsUntilReplyDue(): number {
+    if (this.speechEndMs === null) {
+      return Infinity;
+    }
+    const text = this.isFullyTranscribed() ? this.getText() : '';
+    const timeoutMs = text
+      ? getEndOfTurnTimeoutMs(text, this.options.level)
+      : DEFAULT_END_OF_TURN_TIMEOUT_MS;
+    return this.speechEndMs + timeoutMs - this.options.clock.getMonotonicMs();
+  }
+
+  handleSpeechEvent(event: SpeechEvent): void {
+    this.cancelTimer?.();
+    this.speechEndMs = null;
+    if (event.type === 'speechContinued') {
+      this.sendCall(this.utterance.appendSegment(event.samples), 'never');
+    } else if (event.type === 'speechPaused') {
+      this.speechEndMs = this.options.clock.getMonotonicMs() - event.silenceMs;
+      this.sendCall(this.utterance.appendSegment(event.samples), 'ifComplete');
+    }
+  }
+
+  /** Takes the next step towards the reply, or sets a timer for when that step is due. */
+  advanceTurn(): void {
+    this.cancelTimer?.();
+    if (!this.isFullyTranscribed() || this.options.isPaused()) {
+      return;
+    }
+    if (!this.isReplyExpected && !this.getText()) {
+      this.closeTurn({ type: 'ignored' });
+      return;
+    }
+    const leadTimeMs = this.isReplyExpected ? 0 : REPLY_LEAD_TIME_MS;
+    const delayMs = this.getMsUntilReplyDue() - leadTimeMs;
+    if (delayMs > 0) {
+      this.cancelTimer = this.options.clock.startTimer(Math.ceil(delayMs), () =>
+        this.advanceTurn(),
+      );
+    } else if (!this.isReplyExpected) {
+      this.sendCall(null, 'always');
+    } else if (this.call?.reply.hasQueuedClips()) {
+      const { call, line } = this;
+      this.call = null;
+      this.closeTurn({ type: 'answered', call, line });
+    }
+  }
+
+  /** Keeps the line as it stands. `onClosed` is not called. */
+  cancelTurn(): void {
+    this.cancelTimer?.();
+    this.supersededCalls.splice(0).forEach(call => call.cancelCall());
+    this.call?.cancelCall();
+    this.call = null;
+  }
+
+  private sendCall(window: UtteranceWindow | null, mode: ReplyMode): void {
+    if (this.call) {
+      this.call.supersedeCall();
+      this.supersededCalls.push(this.call);
+      this.discardedReplyCount += this.isReplyExpected ? 1 : 0;
+    }
+    const maySpeculate =
+      !this.overlap && this.discardedReplyCount < MAX_DISCARDED_REPLY_COUNT;
+    const replyMode = mode === 'ifComplete' && !maySpeculate ? 'never' : mode;
+    const precedingText = window
+      ? joinText(this.continuedText, window.precedingText)
+      : this.getText();
+    const audio = window && encodeSpeech(window.samples);
+
+    this.isReplyExpected = replyMode !== 'never';
+    this.call = this.options.client.sendSpeech(
+      { precedingText, audio, replyMode },
+      this.line.id,
+      {
+        onTranscript: text => window && this.handleTranscript(window, text),
+        onGloss: gloss => this.line.updateLine({ gloss }),
+        onClipReceived: () => this.advanceTurn(),
+        onCompletedWithoutReply: outcome => this.handleNoReply(outcome),
+        onFailure: reason => this.closeTurn({ type: 'failed', reason }),
+      },
+    );
+  }
+
+  private handleTranscript(window: UtteranceWindow, transcript: string): void {
+    this.utterance.applyTranscript(window, transcript);
+    const serverText = joinText(window.precedingText, transcript);
+    if (
+      this.utterance.isNewest(window) &&
+      serverText !== this.utterance.getText()
+    ) {
+      // The recognizer lost words that it had heard before, so this reply would miss them.
+      this.isReplyExpected = false;
+    }
+
+    if (this.overlap) {
+      const isFinal = this.isFullyTranscribed();
+      const decision = this.overlap.decideOverlap(this.getText(), isFinal);
+      if (decision === 'ignored') {
+        this.closeTurn({ type: 'ignored' });
+      }
+      if (decision !== 'accepted') {
+        return;
+      }
+      this.line = this.overlap.continuedLine ?? this.line;
+      this.continuedText = this.line.getText();
+      this.overlap = null;
+    }
+    this.line.updateLine({ text: this.getText() });
+    this.advanceTurn();
+  }
+
+  private handleNoReply(outcome: 'noReply' | 'notAddressed'): void {
+    this.isReplyExpected = false;
+    if (outcome === 'notAddressed') {
+      this.cancelTurn();
+      this.utterance = new UtteranceBuffer();
+      this.continuedText = '';
+      this.line.updateLine({ text: '', gloss: undefined });
+    }
+    this.advanceTurn();
+  }
+
+  private closeTurn(result: TurnResult): void {
+    this.cancelTurn();
+    this.options.onClosed(result);
+  }
+}

@@ -1,0 +1,55 @@
+import { diffArrays } from 'diff';
+import { splitWords } from '../../../contract/text';
+
+export type OverlapKind = 'noise' | 'backchannel' | 'echo' | 'interruption';
+
+/** Hums in any spelling: "mm", "hmm", "mhm", "uh", "huh", "um", "oh", "ah", "aha". */
+const HUM_PATTERN = /^(?:[mh]+|h?u+[hm]+|o+h*|a+h+a?|e+r+m*)$/;
+const BACKCHANNEL_WORDS = new Set(
+  'yeah yea yep yup yes ok okay right sure wow cool nice 네 예 응 음 어 아 오'.split(
+    ' ',
+  ),
+);
+const BACKCHANNEL_PHRASE_PATTERN = /\b(?:i see|all right|got it)\b/g;
+
+/** Learners reuse the companion's words, but they turn "you" into one of these. */
+const FIRST_PERSON_WORDS = new Set(['i', "i'm", 'me', 'my', 'we']);
+/** The recognizer garbles some words of an echo. */
+const MIN_ECHO_WORD_SHARE = 0.75;
+/** Fewer shared words may be an early answer, such as "green tea" to "Coffee or green tea?". */
+const MIN_ECHO_WORD_COUNT = 3;
+
+function isBackchannel(words: string[]): boolean {
+  const remainder = words.join(' ').replace(BACKCHANNEL_PHRASE_PATTERN, '');
+  return splitWords(remainder.replaceAll('-', ' ')).every(
+    word => HUM_PATTERN.test(word) || BACKCHANNEL_WORDS.has(word),
+  );
+}
+
+function isEcho(words: string[], replyWords: string[]): boolean {
+  const newWords = words.filter(word => !replyWords.includes(word));
+  if (newWords.some(word => FIRST_PERSON_WORDS.has(word))) {
+    return false;
+  }
+  const sharedWordCount = diffArrays(replyWords, words)
+    .filter(change => !change.added && !change.removed)
+    .reduce((total, change) => total + change.count, 0);
+  return (
+    sharedWordCount / words.length >= MIN_ECHO_WORD_SHARE &&
+    (sharedWordCount >= MIN_ECHO_WORD_COUNT || words[0] === replyWords[0])
+  );
+}
+
+/** Classifies the `words` that the microphone picked up while `replyText` was playing. */
+export function classifyOverlap(
+  words: string[],
+  replyText: string,
+): OverlapKind {
+  if (words.length === 0) {
+    return 'noise';
+  }
+  if (isBackchannel(words)) {
+    return 'backchannel';
+  }
+  return isEcho(words, splitWords(replyText)) ? 'echo' : 'interruption';
+}
