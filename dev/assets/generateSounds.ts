@@ -1,7 +1,8 @@
 /** Writes the cue sounds. Run with `npx tsx dev/assets/generateSounds.ts`. */
 import { writeFileSync } from 'node:fs';
-import path from 'node:path';
 import type { Cue } from '../../app/engine/ports';
+import { encodeWav } from '../../functions/src/ai/wav';
+import { resolveProjectPath } from '../stack/paths';
 
 interface Note {
   frequencyHz: number;
@@ -9,7 +10,6 @@ interface Note {
   durationSec: number;
 }
 
-const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../app/assets/sounds');
 const SAMPLE_RATE_HZ = 24_000;
 const ATTACK_SEC = 0.012;
 const NOTE_AMPLITUDE = 0.2;
@@ -62,26 +62,12 @@ function synthesizeNotes(notes: Note[]): Int16Array {
   });
 }
 
-function encodeWav(samples: Int16Array, sampleRateHz: number): Buffer {
-  const header = Buffer.alloc(44);
-  header.write('RIFF', 0);
-  header.writeUInt32LE(36 + samples.byteLength, 4);
-  header.write('WAVEfmt ', 8);
-  header.writeUInt32LE(16, 16);
-  header.writeUInt16LE(1, 20);
-  header.writeUInt16LE(1, 22);
-  header.writeUInt32LE(sampleRateHz, 24);
-  header.writeUInt32LE(sampleRateHz * 2, 28);
-  header.writeUInt16LE(2, 32);
-  header.writeUInt16LE(16, 34);
-  header.write('data', 36);
-  header.writeUInt32LE(samples.byteLength, 40);
-  return Buffer.concat([header, Buffer.from(samples.buffer)]);
-}
-
 for (const [cue, notes] of Object.entries(CUE_NOTES)) {
   writeFileSync(
-    path.join(OUTPUT_DIRECTORY, `cue_${cue}.wav`),
-    encodeWav(synthesizeNotes(notes), SAMPLE_RATE_HZ),
+    resolveProjectPath(`app/assets/sounds/cue_${cue}.wav`),
+    encodeWav({
+      samples: synthesizeNotes(notes),
+      sampleRateHz: SAMPLE_RATE_HZ,
+    }),
   );
 }
