@@ -1,10 +1,26 @@
 /** `npm run dev [-- --host ADDRESS]` */
+import { networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';
 import { readLocalEnv } from './stack/localEnv';
 import { resolveProjectPath } from './stack/paths';
 import { startStack } from './stack/startStack';
-import { exitWithError } from './stack/startupError';
+import { exitWithError, StartupError } from './stack/startupError';
 import { DEV_PORTS } from './stackAddress';
+
+function parseHostOption(): string | undefined {
+  const { host } = parseArgs({ options: { host: { type: 'string' } } }).values;
+  const addresses = Object.values(networkInterfaces())
+    .flatMap(entries => entries ?? [])
+    .filter(({ family }) => family === 'IPv4')
+    .map(({ address }) => address)
+    .concat('0.0.0.0');
+  if (host !== undefined && !addresses.includes(host)) {
+    throw new StartupError(
+      `Set --host to one of this machine's addresses: ${addresses.join(', ')}.`,
+    );
+  }
+  return host;
+}
 
 function waitForStopSignal(): Promise<unknown> {
   return new Promise(resolve => {
@@ -15,9 +31,8 @@ function waitForStopSignal(): Promise<unknown> {
 }
 
 async function runDevStack(): Promise<void> {
-  const { values } = parseArgs({ options: { host: { type: 'string' } } });
   const stack = await startStack({
-    host: values.host,
+    host: parseHostOption(),
     ports: DEV_PORTS,
     dataDirectory: resolveProjectPath('.dev'),
     functionsEnv: readLocalEnv(),

@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import net from 'node:net';
 import getPort from 'get-port';
 import { StartupError } from './startupError';
 
@@ -24,12 +26,24 @@ export async function allocatePorts<Name extends string>(
   return ports;
 }
 
+/** Connects rather than binds, which also finds a server that listens on `::1` alone. */
+async function isPortInUse(port: number): Promise<boolean> {
+  const socket = net.connect(port, 'localhost');
+  try {
+    await once(socket, 'connect');
+    return true;
+  } catch {
+    return false;
+  } finally {
+    socket.destroy();
+  }
+}
+
 export async function assertPortsFree(
-  host: string,
   ports: Record<string, number>,
 ): Promise<void> {
   for (const [name, port] of Object.entries(ports)) {
-    if ((await getPort({ host, port })) !== port) {
+    if (await isPortInUse(port)) {
       throw new StartupError(
         `Port ${port} (${name}) is in use: stop the process that \`lsof -i :${port}\` lists, then try again.`,
       );

@@ -62,7 +62,7 @@ export async function startStack({
 }: StackOptions = {}): Promise<Stack> {
   assertPrerequisites();
   const ports = options.ports ?? (await allocatePorts(PORT_NAMES));
-  await assertPortsFree(host, ports);
+  await assertPortsFree(ports);
 
   const address = { host: host === '0.0.0.0' ? LOOPBACK_HOST : host, ports };
   const aiUrl = options.aiUrl ?? `http://${LOOPBACK_HOST}:${ports.ai}`;
