@@ -13,6 +13,7 @@ import {
   interfaceLanguageSchema,
 } from '../../../contract/primitives';
 import { userSchema } from '../../../contract/user';
+import type { ServerDependencies } from '../dependencies';
 import { usageSchema } from '../domain/usage';
 import { getUserRef } from './paths';
 
@@ -59,11 +60,6 @@ export function buildUserDocument(
   } satisfies z.input<typeof storedUserSchema>;
 }
 
-/** False when the user document is missing or marked for deletion. */
-export function isActiveUser(snapshot: DocumentSnapshot): boolean {
-  return snapshot.exists && snapshot.get('deletionRequestedAt') === undefined;
-}
-
 export function createAccountDeletedError(): ApiError {
   return new ApiError(
     'accountDeleted',
@@ -71,12 +67,10 @@ export function createAccountDeletedError(): ApiError {
   );
 }
 
-/** Throws `accountDeleted` unless the user is active. */
-export function parseUser(snapshot: DocumentSnapshot): StoredUser {
-  if (!isActiveUser(snapshot)) {
+function checkUserIsActive(snapshot: DocumentSnapshot): void {
+  if (!snapshot.exists || snapshot.get('deletionRequestedAt')) {
     throw createAccountDeletedError();
   }
-  return storedUserSchema.parse(snapshot.data());
 }
 
 /**
@@ -92,9 +86,7 @@ export async function loadUserSnapshot(
   const snapshot = await (transaction
     ? transaction.get(userRef)
     : userRef.get());
-  if (!isActiveUser(snapshot)) {
-    throw createAccountDeletedError();
-  }
+  checkUserIsActive(snapshot);
   return snapshot;
 }
 
@@ -104,5 +96,35 @@ export async function loadUser(
   uid: string,
   transaction?: Transaction,
 ): Promise<StoredUser> {
-  return parseUser(await loadUserSnapshot(firestore, uid, transaction));
+  const snapshot = await loadUserSnapshot(firestore, uid, transaction);
+  return storedUserSchema.parse(snapshot.data());
+}
+
+/** Creates the user document if it is missing, and updates its time zone. */
+export function upsertUser(
+  { firestore, auth, clock }: ServerDependencies,
+  uid: string,
+  timezone: string,
+): Promise<StoredUser> {
+  const userRef = getUserRef(firestore, uid);
+  return firestore.runTransaction(async transaction => {
+    const snapshot = await transaction.get(userRef);
+    if (!snapshot.exists) {
+      // A deletion removes the auth record before the user document, so check in the reverse order.
+      const { notFound } = await auth.getUsers([{ uid }]);
+      if (notFound.length > 0) {
+        throw createAccountDeletedError();
+      }
+      const document = buildUserDocument(uid, timezone, clock.getEpochMs());
+      transaction.create(userRef, document);
+      return storedUserSchema.parse(document);
+    }
+
+    checkUserIsActive(snapshot);
+    if (snapshot.get('timezone') !== timezone) {
+      const nudgeCheckAt = Timestamp.fromMillis(clock.getEpochMs());
+      transaction.update(userRef, { timezone, nudgeCheckAt });
+    }
+    return storedUserSchema.parse({ ...snapshot.data(), timezone });
+  });
 }

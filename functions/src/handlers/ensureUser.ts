@@ -1,0 +1,16 @@
+import type { RequestOf, ResponseOf } from '../../../contract/callables';
+import { ApiError } from '../../../contract/errors';
+import type { ServerDependencies } from '../dependencies';
+import { isValidTimeZone } from '../domain/localDate';
+import { upsertUser } from '../store/userStore';
+
+export async function handleEnsureUser(
+  dependencies: ServerDependencies,
+  uid: string,
+  { timezone }: RequestOf<'ensureUser'>,
+): Promise<ResponseOf<'ensureUser'>> {
+  if (!isValidTimeZone(timezone)) {
+    throw new ApiError('invalidRequest', 'timezone is not an IANA time zone.');
+  }
+  return upsertUser(dependencies, uid, timezone);
+}
