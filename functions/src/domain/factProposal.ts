@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { factCategorySchema, factTextSchema } from '../../../contract/fact';
 
-/** A fact as the model proposes it. Nothing in it is trusted until `mergeFacts` has checked it. */
+/** A fact as the model proposes it. Nothing in it is trusted until `verifyProposals` has checked it. */
 export const factProposalSchema = z.object({
   /** The learner's words that state the fact. */
   quote: z.string(),

@@ -1,0 +1,193 @@
+/** Checks a proposed fact against what the learner said. */
+import { containsHangul } from '../../../contract/language';
+import type { TranscriptLine } from '../../../contract/session';
+import {
+  findAttributes,
+  getSubjectKeywords,
+  type FactContent,
+} from './factSubject';
+import {
+  countSharedItems,
+  extractKeywords,
+  isNegated,
+  isSubset,
+  OTHER_PERSON,
+  splitSentences,
+  toPlainWords,
+} from './keywords';
+
+/** One learner line, with the companion's line before it. */
+export interface Evidence {
+  lineIndex: number;
+  text: string;
+  words: string[];
+  /** Includes the keywords of the line's gloss. */
+  keywords: string[];
+  companionText: string;
+  /** The question that the line answers, or ''. */
+  question: string;
+}
+
+/** Leaves room for one paraphrased word in three. */
+const MIN_SUPPORTED_KEYWORD_SHARE = 2 / 3;
+
+/** A fact may add these to the learner's words: "I'm Jiho" gives "Name is Jiho". */
+const CONNECTING_KEYWORDS = extractKeywords(
+  'name called live work job like own',
+);
+
+/** A comma or a conjunction that is followed by a new subject, or any "but". */
+const CLAUSE_BOUNDARY =
+  /(?:,| and| so| because) (?=(?:now )?(?:i|we|my|he|she)\b)| but /i;
+const FIRST_PERSON = /\b(?:i|we|me|us)\b(?! think| heard| know| guess)/;
+const OTHER_SUBJECT = new RegExp(
+  `^(?:(?:and|but|so|well|oh|yes|yeah|no|actually|i think|i heard) )*(?:(?:my|our) (?:\\w+ )?${OTHER_PERSON.source}|s?he\\b)|\\b(?:do|did|are|have|can) you\\b`,
+);
+const HYPOTHETICAL = /^(?:if|i wish)\b/;
+/** An answer that confirms the question, or refers to its subject. */
+const REFERS_TO_QUESTION =
+  /^(?:yes|yeah|yep|no|sure|of course|very|not)\b|\b(?:it|that|them)\b/;
+const RESCHEDULING =
+  /\b(?:moved?|changed?|postponed?|delayed|rescheduled?|instead)\b|미뤄|연기|바뀌/i;
+
+export function collectEvidence(lines: TranscriptLine[]): Evidence[] {
+  return lines.flatMap(({ speaker, text, gloss = '' }, lineIndex) => {
+    if (speaker !== 'user') {
+      return [];
+    }
+    const previousLine = lines[lineIndex - 1];
+    const companionText =
+      previousLine?.speaker === 'companion' ? previousLine.text : '';
+    return {
+      lineIndex,
+      text,
+      words: toPlainWords(text).split(' '),
+      keywords: extractKeywords(`${text} ${gloss}`),
+      companionText,
+      question:
+        splitSentences(companionText).findLast(sentence =>
+          sentence.endsWith('?'),
+        ) ?? '',
+    };
+  });
+}
+
+/** Returns the lines that hold every word of `quote`. Models drop repetitions when they quote. */
+export function findQuotedLines(
+  quote: string,
+  evidence: Evidence[],
+): Evidence[] {
+  const quoteWords = toPlainWords(quote).split(' ');
+  return evidence.filter(({ words }) => isSubset(quoteWords, words));
+}
+
+/** Returns the last of `passages` that shares the most keywords with `fact`, if any shares one. */
+export function findClosestPassage(
+  fact: FactContent,
+  passages: string[],
+): string | undefined {
+  const keywords = getSubjectKeywords(fact);
+  const counts = passages.map(passage =>
+    countSharedItems(keywords, extractKeywords(passage)),
+  );
+  return passages[counts.lastIndexOf(Math.max(1, ...counts))];
+}
+
+export function mentionsRescheduling(text: string): boolean {
+  return RESCHEDULING.test(text);
+}
+
+/** Names and numbers must all have been said, and so must most other keywords. */
+function hasSupportedKeywords(
+  fact: FactContent,
+  line: Evidence,
+  contextKeywords: string[],
+): boolean {
+  const supportedKeywords = [
+    ...contextKeywords,
+    ...extractKeywords(line.question),
+    ...CONNECTING_KEYWORDS,
+  ];
+  const keywords = getSubjectKeywords(fact);
+  const unsupportedKeywords = keywords.filter(
+    keyword => !supportedKeywords.includes(keyword),
+  );
+  if (
+    countSharedItems(unsupportedKeywords, extractKeywords(line.companionText)) >
+    0
+  ) {
+    return false;
+  }
+  // A translation cannot be compared word by word.
+  if (line.keywords.some(containsHangul)) {
+    return true;
+  }
+  const namesAndNumbers = fact.text.match(/(?<= )[\p{Lu}\d]\S*/gu) ?? [];
+  return (
+    countSharedItems(
+      unsupportedKeywords,
+      extractKeywords(namesAndNumbers.join(' ')),
+    ) === 0 &&
+    (keywords.length - unsupportedKeywords.length) / keywords.length >=
+      MIN_SUPPORTED_KEYWORD_SHARE
+  );
+}
+
+/** Returns the clause that states `fact`, or the answer to a question that states it. */
+function findStatement(fact: FactContent, line: Evidence): string | undefined {
+  const clauses = splitSentences(line.text).flatMap(sentence =>
+    sentence.split(CLAUSE_BOUNDARY),
+  );
+  const closestClause = findClosestPassage(fact, clauses);
+  if (closestClause) {
+    return toPlainWords(closestClause);
+  }
+  const answer = toPlainWords(splitSentences(line.text)[0] ?? '');
+  const isAnswer =
+    REFERS_TO_QUESTION.test(answer) &&
+    findClosestPassage(fact, [line.question]);
+  return isAnswer ? answer.replace(/^no\b/, 'not') : undefined;
+}
+
+function isAboutRightPerson(fact: FactContent, statement: string): boolean {
+  const hasOtherSubject =
+    OTHER_SUBJECT.test(statement) && !FIRST_PERSON.test(statement);
+  // "My boss moved the meeting" is still the learner's plan.
+  const isMovedPlan =
+    fact.category === 'plans' && mentionsRescheduling(statement);
+  return !hasOtherSubject || isMovedPlan || OTHER_PERSON.test(fact.text);
+}
+
+/** A worry, an outcome or a moved plan is often said with a negation that its fact lacks. */
+function hasSamePolarity(fact: FactContent, statement: string): boolean {
+  return (
+    fact.category === 'concerns' ||
+    fact.isPastEvent ||
+    isNegated(fact.text) ===
+      isNegated(statement.replace(/\bnot (?:on )?(?:\w+day|tomorrow)\b/, ''))
+  );
+}
+
+/** `contextKeywords` are those of all the learner's lines and of the facts that `fact` replaces. */
+export function isSupportedByLine(
+  fact: FactContent,
+  line: Evidence,
+  contextKeywords: string[],
+): boolean {
+  if (!hasSupportedKeywords(fact, line, contextKeywords)) {
+    return false;
+  }
+  const hasKorean = line.keywords.some(containsHangul);
+  const statement = findStatement(fact, line);
+  if (statement === undefined) {
+    return hasKorean;
+  }
+  const exchange = toPlainWords(`${line.question} ${line.text}`);
+  return (
+    !HYPOTHETICAL.test(statement) &&
+    isAboutRightPerson(fact, statement) &&
+    (hasKorean ||
+      (hasSamePolarity(fact, statement) &&
+        findAttributes(fact).every(({ cue }) => cue.test(exchange))))
+  );
+}

@@ -1,0 +1,28 @@
+import dayjs from 'dayjs';
+import timezonePlugin from 'dayjs/plugin/timezone';
+import utcPlugin from 'dayjs/plugin/utc';
+
+dayjs.extend(utcPlugin);
+dayjs.extend(timezonePlugin);
+
+export const LOCAL_DATE_FORMAT = 'YYYY-MM-DD';
+
+export function isValidTimeZone(timezone: string): boolean {
+  try {
+    return dayjs(0).tz(timezone).isValid();
+  } catch {
+    return false;
+  }
+}
+
+export function getLocalDate(epochMs: number, timezone: string): string {
+  return dayjs(epochMs).tz(timezone).format(LOCAL_DATE_FORMAT);
+}
+
+export function getLocalTime(epochMs: number, timezone: string): string {
+  return dayjs(epochMs).tz(timezone).format('HH:mm');
+}
+
+export function addDays(localDate: string, dayCount: number): string {
+  return dayjs.utc(localDate).add(dayCount, 'day').format(LOCAL_DATE_FORMAT);
+}

@@ -1,0 +1,168 @@
+/** Removes secrets, and what the learner asked to forget, before the model sees a transcript. */
+import type {
+  CorrectionContent,
+  TranscriptLine,
+} from '../../../contract/session';
+import { joinText, normalizeText } from '../../../contract/text';
+import {
+  countSharedItems,
+  extractKeywords,
+  splitSentences,
+  toPlainWords,
+} from './keywords';
+
+export interface RedactedTranscript {
+  lines: TranscriptLine[];
+  /** Keywords that occur only in what was removed from the learner's lines. */
+  removedKeywords: string[];
+}
+
+const SECRET_LABEL =
+  /\b(?:pass ?(?:word|code|phrase)s?|pin (?:is|number|code)|my pin|cv[cv]|(?:door|security) code|(?:card|account|resident|registration|passport|social security|id) numbers?)\b|비밀 ?번호|비번|패스워드|암호(?!화)|(?:카드|계좌|주민 ?(?:등록)?|여권) ?번호/;
+/** Account, resident and card numbers have 10 to 16 digits. A price has commas with no space. */
+const LONG_NUMBER = /\d(?:(?:[,.]? |-| - )?\d){9}/;
+const SPOKEN_NUMBER =
+  /(?:\b(?:zero|oh|one|two|three|four|five|six|seven|eight|nine)\b ?){6}|(?:[공영일이삼사오육칠팔구] ?){8}/;
+/** The value of a secret whose label was in the previous line. */
+const CODE = /\d{4}|\d \d|[a-z]\d/i;
+const ENDS_BEFORE_VALUE = /(?:\bis|\bnumber|[은는])$/;
+
+/** Each of these refers back to what was said before it. */
+const RETRACTION = new RegExp(
+  [
+    /(?<!\b(?:i|we|they|don't|not|never|won't|can't|always|often|sometimes|usually|i'll|will|(?<!you )to) )\bforget (?:about )?(?:that|this|it|everything|what i|i (?:said|told))\b/,
+    /(?<!\b(?:i|we|they|you|really|still) )\b(?:don't|do not) (?:remember|save) (?:that|this|it)\b/,
+    /\b(?:that|this)(?:'s| is| was) my (?:\w+ )?(?:password|pin|(?:card|account|resident) number)/,
+    /잊어 ?(?:줘|주세요|버려)|기억하지 ?(?:마|말)|못 ?들은 ?걸로/,
+  ]
+    .map(({ source }) => source)
+    .join('|'),
+);
+const RETRACTION_KEYWORDS = extractKeywords(
+  'forget remember save wait mind want well 그거 그건 방금 아니 그냥',
+);
+
+function containsSecretNumber(text: string): boolean {
+  return (
+    LONG_NUMBER.test(normalizeText(text)) ||
+    SPOKEN_NUMBER.test(toPlainWords(text))
+  );
+}
+
+function containsSecret(text: string): boolean {
+  return SECRET_LABEL.test(toPlainWords(text)) || containsSecretNumber(text);
+}
+
+function findRetraction(text: string): RegExpExecArray | null {
+  return RETRACTION.exec(toPlainWords(text));
+}
+
+/** True for "Oh, please forget that", which has nothing to forget in its own line. */
+function retractsPreviousLine(text: string): boolean {
+  const match = findRetraction(text);
+  return (
+    match !== null &&
+    extractKeywords(match.input.slice(0, match.index)).every(keyword =>
+      RETRACTION_KEYWORDS.includes(keyword),
+    )
+  );
+}
+
+function continuesSecret(previousText: string, text: string): boolean {
+  return (
+    containsSecret(previousText) &&
+    (ENDS_BEFORE_VALUE.test(toPlainWords(previousText)) || CODE.test(text))
+  );
+}
+
+/** Keeps the sentences after the last retraction and before the first secret. */
+function redactText(text: string): string {
+  const allSentences = splitSentences(text);
+  const sentences = allSentences.slice(
+    allSentences.findLastIndex(findRetraction) + 1,
+  );
+  const secretIndex = sentences.findIndex(containsSecret);
+  const keptText = joinText(
+    ...(secretIndex < 0 ? sentences : sentences.slice(0, secretIndex)),
+  );
+  // A recognizer can put full stops between the groups of a number.
+  return containsSecretNumber(keptText) ? '' : keptText;
+}
+
+/** Maps each learner line that loses text to the text that remains. */
+function redactLearnerLines(
+  learnerLines: TranscriptLine[],
+): Map<TranscriptLine, string> {
+  const entries = learnerLines.map((line, index): [TranscriptLine, string] => {
+    const isRemoved =
+      retractsPreviousLine(learnerLines[index + 1]?.text ?? '') ||
+      continuesSecret(learnerLines[index - 1]?.text ?? '', line.text);
+    return [line, isRemoved ? '' : redactText(line.text)];
+  });
+  return new Map(
+    entries.filter(([line, text]) => text !== normalizeText(line.text)),
+  );
+}
+
+export function containsRemovedText(
+  text: string,
+  removedKeywords: string[],
+): boolean {
+  return (
+    containsSecretNumber(text) ||
+    countSharedItems(removedKeywords, extractKeywords(text)) > 0
+  );
+}
+
+export function redactTranscript(lines: TranscriptLine[]): RedactedTranscript {
+  const learnerLines = lines.filter(({ speaker }) => speaker === 'user');
+  const redactedTexts = redactLearnerLines(learnerLines);
+  const keptKeywords = new Set(
+    learnerLines.flatMap(line =>
+      extractKeywords(redactedTexts.get(line) ?? line.text),
+    ),
+  );
+  const removedKeywords = extractKeywords(
+    [...redactedTexts.keys()].map(({ text }) => text).join(' '),
+  ).filter(
+    keyword =>
+      !keptKeywords.has(keyword) && !RETRACTION_KEYWORDS.includes(keyword),
+  );
+
+  const keptLines: TranscriptLine[] = [];
+  let isReplyToRemovedText = false;
+  for (const line of lines) {
+    if (line.speaker === 'user') {
+      const text = redactedTexts.get(line);
+      isReplyToRemovedText = text !== undefined;
+      keptLines.push(
+        text === undefined ? line : { ...line, text, gloss: undefined },
+      );
+    } else if (
+      !isReplyToRemovedText &&
+      !containsRemovedText(line.text, removedKeywords)
+    ) {
+      keptLines.push(line);
+    }
+  }
+  return {
+    lines: keptLines.filter(({ text }) => text !== ''),
+    removedKeywords,
+  };
+}
+
+/** Keeps the corrections whose `original` is in a remaining learner line. */
+export function redactCorrections(
+  corrections: CorrectionContent[],
+  { lines }: RedactedTranscript,
+): CorrectionContent[] {
+  const learnerWords = lines
+    .filter(({ speaker }) => speaker === 'user')
+    .map(({ text }) => ` ${toPlainWords(text)} `)
+    .join('\n');
+  return corrections.filter(
+    ({ original, suggestion, note }) =>
+      learnerWords.includes(` ${toPlainWords(original)} `) &&
+      !containsSecret(`${suggestion} ${note}`),
+  );
+}
