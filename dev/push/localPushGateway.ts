@@ -13,7 +13,7 @@ import {
 } from './localNotification';
 
 const TOKEN_KEY = 'localPushToken';
-export const POLL_INTERVAL_MS = 1_000;
+const POLL_INTERVAL_MS = 1_000;
 
 interface LocalPushOptions {
   pushUrl: string;
