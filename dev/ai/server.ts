@@ -1,7 +1,9 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import express from 'express';
+import { completeChat, warmUpChat } from './chat/completeChat';
 import { createAudioRoutes } from './routes/audioRoutes';
+import { createChatRoutes } from './routes/chatRoutes';
 import { createRecognizer } from './speech/recognizer';
 import { createSynthesizer } from './speech/synthesizer';
 import { CARRIER_PHRASE, createTypedSpeechCodec } from './speech/typedSpeech';
@@ -35,6 +37,8 @@ export async function startLocalAiService({
     await synthesizer.synthesizeSpeech(CARRIER_PHRASE),
   );
   app.use(createAudioRoutes(recognizer, synthesizer, typedSpeech));
+  app.use(createChatRoutes(messages => completeChat(messages).split(/(?= )/)));
+  warmUpChat();
 
   return {
     url: `http://${LOOPBACK_HOST}:${(server.address() as AddressInfo).port}`,

@@ -2,10 +2,10 @@ import express, { Router } from 'express';
 import { z } from 'zod';
 import { SAMPLE_RATE_HZ } from '../../../contract/audio';
 import { MAX_LINE_LENGTH } from '../../../contract/limits';
+import { decodeWav, encodeWav } from '../../../functions/src/ai/wav';
 import type { Recognizer } from '../speech/recognizer';
 import type { Synthesizer } from '../speech/synthesizer';
 import type { TypedSpeechCodec } from '../speech/typedSpeech';
-import { decodeWav, encodeWav } from '../wav';
 import { handleErrors, InvalidRequestError } from './errors';
 
 const MAX_UPLOAD_SIZE = '25mb';
@@ -20,22 +20,30 @@ const typedSpeechRequestSchema = z.object({
   text: z.string().trim().min(1).max(MAX_LINE_LENGTH),
 });
 
-async function readUploadedSpeech(
+export async function readUploadedSpeech(
   request: express.Request,
 ): Promise<Int16Array> {
-  try {
-    const form = await new Response(request.body, {
-      headers: { 'Content-Type': request.get('Content-Type') ?? '' },
-    }).formData();
-    const file = z.instanceof(Blob).parse(form.get('file'));
-    const wav = decodeWav(Buffer.from(await file.arrayBuffer()));
-    z.literal(SAMPLE_RATE_HZ).parse(wav.sampleRateHz);
-    return wav.samples;
-  } catch {
+  const headers = { 'Content-Type': request.get('Content-Type') ?? '' };
+  const form = await new Response(request.body, { headers })
+    .formData()
+    .catch(() => null);
+  const file = form?.get('file');
+  const audio =
+    file instanceof Blob
+      ? decodeWav(Buffer.from(await file.arrayBuffer()))
+      : null;
+  if (audio?.sampleRateHz !== SAMPLE_RATE_HZ) {
     throw new InvalidRequestError(
-      `file must be a 16-bit PCM WAV file at ${SAMPLE_RATE_HZ} Hz`,
+      `file must be a WAV file at ${SAMPLE_RATE_HZ} Hz`,
     );
   }
+  return audio.samples;
+}
+
+function sendWav(response: express.Response, samples: Int16Array): void {
+  response
+    .type('audio/wav')
+    .send(encodeWav({ samples, sampleRateHz: SAMPLE_RATE_HZ }));
 }
 
 export function createAudioRoutes(
@@ -69,10 +77,4 @@ export function createAudioRoutes(
         sendWav(response, typedSpeech.encodeText(text));
       }),
     );
-}
-
-function sendWav(response: express.Response, samples: Int16Array): void {
-  response
-    .type('audio/wav')
-    .send(encodeWav({ samples, sampleRateHz: SAMPLE_RATE_HZ }));
 }

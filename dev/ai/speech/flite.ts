@@ -1,5 +1,6 @@
 /** Runs the Flite command-line program, compiled to WASI, without a file system. */
 import { readFileSync } from 'node:fs';
+import { decodeWav } from '../../../functions/src/ai/wav';
 
 const ERRNO_SUCCESS = 0;
 const ERRNO_BAD_DESCRIPTOR = 8;
@@ -93,8 +94,8 @@ export interface SynthesisRequest {
   speed: number;
 }
 
-/** Returns a 16 kHz mono WAV file. Blocks its thread. */
-export function runFlite({ text, speed }: SynthesisRequest): Uint8Array {
+/** Returns mono samples at 16 kHz. Blocks its thread. */
+export function runFlite({ text, speed }: SynthesisRequest): Int16Array {
   // Flite reads ASCII only.
   const asciiText = text
     .replace(/[‘’]/g, "'")
@@ -117,5 +118,9 @@ export function runFlite({ text, speed }: SynthesisRequest): Uint8Array {
     ),
   });
   (instance.exports._start as () => void)();
-  return Buffer.concat(outputChunks);
+  const audio = decodeWav(Buffer.concat(outputChunks));
+  if (!audio) {
+    throw new Error('Flite wrote no WAV file');
+  }
+  return audio.samples;
 }

@@ -1,4 +1,3 @@
-import { decodeWav } from '../wav';
 import type { SynthesisRequest } from './flite';
 import { startWorkerProcess } from './workerProcess';
 
@@ -10,13 +9,11 @@ export interface Synthesizer {
 
 /** Resolves once the voice is loaded and has run. */
 export async function createSynthesizer(): Promise<Synthesizer> {
-  const worker = startWorkerProcess<SynthesisRequest, Uint8Array>(
+  const worker = startWorkerProcess<SynthesisRequest, Int16Array>(
     require.resolve('./synthesisWorker'),
   );
   const synthesizer: Synthesizer = {
-    async synthesizeSpeech(text, speed = 1) {
-      return decodeWav(await worker.runTask({ text, speed })).samples;
-    },
+    synthesizeSpeech: (text, speed = 1) => worker.runTask({ text, speed }),
     stop: worker.stop,
   };
   await synthesizer.synthesizeSpeech('The voice is ready.');

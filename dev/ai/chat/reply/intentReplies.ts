@@ -1,0 +1,43 @@
+import type { LearnerIntent } from '../../../../functions/src/domain/learnerIntent';
+import { findLearnerName } from '../factPhrases';
+import { sortByLastUse, type Conversation } from './conversation';
+
+const REPEAT_PREFIXES = [
+  'Sure.',
+  'Of course.',
+  'One more time.',
+  'Here it is again.',
+  'No problem.',
+];
+const SLOWER_PREFIXES = [
+  "Sure, I'll slow down.",
+  'Okay, nice and slow.',
+  'Of course, no hurry.',
+];
+
+function repeatLastSentence(
+  prefixes: string[],
+  conversation: Conversation,
+): string {
+  const [prefix] = sortByLastUse(prefixes, conversation);
+  const sentence = conversation.lastCompanionText.split(/(?<=[.!?]) /).at(-1);
+  return `${prefix} ${sentence || 'How are you today?'}`;
+}
+
+export function replyToIntent(
+  intent: LearnerIntent,
+  conversation: Conversation,
+): string {
+  switch (intent) {
+    case 'repeat':
+      return repeatLastSentence(REPEAT_PREFIXES, conversation);
+    case 'slower':
+      return repeatLastSentence(SLOWER_PREFIXES, conversation);
+    case 'goodbye': {
+      const name = findLearnerName(conversation.facts);
+      return `It was so nice talking with you. Bye for now${name ? `, ${name}` : ''}!`;
+    }
+    case 'selfHarm':
+      return "I'm really sorry you feel this way, and you matter. In Korea, please call 109 at any hour to talk with someone.";
+  }
+}
