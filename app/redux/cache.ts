@@ -1,0 +1,77 @@
+/** The state that the phone stores. Each property of a cache is one storage key. */
+import { z, type ZodType } from 'zod';
+import { memoryFactSchema, type MemoryFact } from '../../contract/fact';
+import { sessionSchema, type Session } from '../../contract/session';
+import { userSchema } from '../../contract/user';
+import { createLocalStore, DEVICE_OWNER } from '../services/localStoreService';
+import { preferencesSchema, type Preferences } from '../types/preferences';
+import type { KeyValueStorage } from '../types/services';
+
+export const DELETION_KEY = 'deletion';
+
+/** `pending` resumes at launch. `completed` defers the next identity until Start. */
+const deletionStatusSchema = z.enum(['pending', 'completed']);
+export type DeletionStatus = z.infer<typeof deletionStatusSchema>;
+
+const profileSchema = z.object({
+  user: userSchema,
+  /** Unsaved sessions whose time is already in `user.secondsByDate`. */
+  countedSessionIds: z.array(z.string()),
+});
+export type Profile = z.infer<typeof profileSchema>;
+
+export interface CachedList<Item> {
+  items: Item[];
+  hasMore: boolean;
+}
+
+function createListSchema<Item>(
+  itemSchema: ZodType<Item>,
+): ZodType<CachedList<Item>> {
+  return z.object({ items: z.array(itemSchema), hasMore: z.boolean() });
+}
+
+export interface DeviceCache {
+  preferences: Preferences | null;
+  deletion: DeletionStatus | null;
+}
+
+export interface LearnerCache {
+  profile: Profile | null;
+  facts: CachedList<MemoryFact> | null;
+  history: CachedList<Session> | null;
+}
+
+export async function readDeviceCache(
+  storage: KeyValueStorage,
+): Promise<DeviceCache> {
+  const store = createLocalStore(storage, DEVICE_OWNER);
+  const [preferences, deletion] = await Promise.all([
+    store.readValue('preferences', preferencesSchema),
+    store.readValue(DELETION_KEY, deletionStatusSchema),
+  ]);
+  return { preferences, deletion };
+}
+
+export async function readLearnerCache(
+  storage: KeyValueStorage,
+  uid: string,
+): Promise<LearnerCache> {
+  const store = createLocalStore(storage, uid);
+  const [profile, facts, history] = await Promise.all([
+    store.readValue('profile', profileSchema),
+    store.readValue('facts', createListSchema(memoryFactSchema)),
+    store.readValue('history', createListSchema(sessionSchema)),
+  ]);
+  return { profile, facts, history };
+}
+
+export async function writeDeletionStatus(
+  storage: KeyValueStorage,
+  status: DeletionStatus | null,
+): Promise<void> {
+  const store = createLocalStore(storage, DEVICE_OWNER);
+  await (status
+    ? store.writeValue(DELETION_KEY, status)
+    : store.removeValue(DELETION_KEY));
+}

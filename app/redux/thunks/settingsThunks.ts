@@ -1,0 +1,54 @@
+import type { UserSettings } from '../../../contract/user';
+import { selectUser } from '../selectors';
+import { settingsChanged } from '../slices/accountSlice';
+import type { AsyncAppThunk } from '../types';
+import { assertOnline } from './apiGuards';
+
+/** Shows `changes` at once, and restores the previous values if the server refuses them. */
+export function updateSettings(changes: Partial<UserSettings>): AsyncAppThunk {
+  return async (dispatch, getState, { services }) => {
+    assertOnline(services);
+    const previousEntries = Object.entries(selectUser(getState()) ?? {}).filter(
+      ([key]) => key in changes,
+    );
+    dispatch(settingsChanged(changes));
+    try {
+      await services.api.updateSettings(changes);
+      // A user document that was read during the write may have replaced the changes.
+      dispatch(settingsChanged(changes));
+    } catch (error) {
+      dispatch(settingsChanged(Object.fromEntries(previousEntries)));
+      throw error;
+    }
+  };
+}
+
+export function setNudgesEnabled(notifyEnabled: boolean): AsyncAppThunk {
+  return async (dispatch, _getState, { services }) => {
+    assertOnline(services);
+    const pushToken = notifyEnabled
+      ? await services.pushGateway?.register()
+      : null;
+    await dispatch(
+      updateSettings({ notifyEnabled, pushToken: pushToken ?? null }),
+    );
+  };
+}
+
+/** A vendor can rotate the token, and the learner can change the system permission. */
+export function refreshPushToken(): AsyncAppThunk {
+  return async (dispatch, getState, { services: { pushGateway } }) => {
+    const user = selectUser(getState());
+    if (!pushGateway || !user?.notifyEnabled) {
+      return;
+    }
+    try {
+      const pushToken = await pushGateway.register();
+      if (pushToken !== user.pushToken) {
+        await dispatch(updateSettings({ pushToken }));
+      }
+    } catch {
+      // The next launch tries again.
+    }
+  };
+}
