@@ -4,7 +4,7 @@ import { splitWords } from './text';
 export const lineLanguageSchema = z.enum(['en', 'ko', 'mixed']);
 export type LineLanguage = z.infer<typeof lineLanguageSchema>;
 
-/** Common English words as a recognizer spells them in Hangul. Korean has not borrowed them. */
+/** Common English words as a recognizer spells them in Hangul. They are rare in Korean speech. */
 const TRANSLITERATED_WORD =
   /^(아임|아이엠|마이|유어|쉬|데이|잇츠|이츠|댓츠?|디스|이즈|워즈|해브|해드|해즈|디드|더즈|돈트|디든트|윌|왓|웨어|웬트|하우|와이|앤드|비코즈|위드|프롬|오브|어바웃|베리|리얼리|라이크|원트|띵크|씽크|고잉|투데이|투모로우?|예스터데이|예스|땡큐|쏘리|플리즈|헬로우?|굿모닝|굿바이)$/;
 /** Equally good as English and as Korean: 아이 is "I" or "child". */
@@ -23,10 +23,11 @@ function isTransliteratedEnglish(hangulWords: string[]): boolean {
   const englishWords = hangulWords.filter(
     word => TRANSLITERATED_WORD.test(word) || AMBIGUOUS_WORD.test(word),
   );
+  // One word is weak evidence, so it must make up more of the line.
+  const minShare = englishWords.length > 1 ? 1 / 3 : 1 / 2;
   return (
     englishWords.some(word => TRANSLITERATED_WORD.test(word)) &&
-    englishWords.length >= Math.min(2, hangulWords.length) &&
-    englishWords.length * 3 >= hangulWords.length
+    englishWords.length / hangulWords.length >= minShare
   );
 }
 

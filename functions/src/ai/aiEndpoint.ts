@@ -1,4 +1,5 @@
 import OpenAI from 'openai';
+import { Agent, fetch } from 'undici';
 import { ApiError } from '../../../contract/errors';
 import type { Logger } from '../dependencies';
 import { AiFailure, REASON_BY_CAUSE, toAiFailure } from './aiFailure';
@@ -16,6 +17,9 @@ export interface AiEndpoint {
   /** Logs the cause of `error` and returns the `ApiError` to throw in its place. */
   reportFailure(error: unknown, timeoutSignal: AbortSignal): ApiError;
 }
+
+/** The default of 4 s is shorter than a turn, so every turn would repeat the TLS handshake. */
+const dispatcher = new Agent({ keepAliveTimeout: 50_000 });
 
 const LOOPBACK_HOSTNAME = /^(localhost|127(\.\d+){3}|\[::1\])$/;
 
@@ -52,8 +56,9 @@ export function createAiEndpoint(
     maxRetries: 0,
     // The SDK logs the content of a chunk that it cannot parse.
     logLevel: 'off',
+    fetch,
     // A redirect could forward speech to an address that was never validated.
-    fetchOptions: { redirect: 'error' },
+    fetchOptions: { redirect: 'error', dispatcher },
   });
 
   function reportFailure(error: unknown, timeoutSignal: AbortSignal): ApiError {

@@ -1,15 +1,11 @@
-const REASONING_START_TAG = '<think>';
+const REASONING = /<think>.*?(<\/think>|$)|<(t|th|thi|thin|think)?$/gs;
 
 /**
  * Removes `<think>` blocks from the output so far, including an unclosed block and a partly
  * received start tag. The result for a prefix of `output` is a prefix of the result for `output`.
  */
 export function removeReasoning(output: string): string {
-  const text = output.replace(/<think>.*?(<\/think>|$)/gs, '');
-  const tagIndex = text.lastIndexOf('<');
-  const endsInPartialTag =
-    tagIndex >= 0 && REASONING_START_TAG.startsWith(text.slice(tagIndex));
-  return endsInPartialTag ? text.slice(0, tagIndex) : text;
+  return output.replace(REASONING, '');
 }
 
 /** Parses the JSON object in `output`, ignoring text or a code fence around it. Throws `SyntaxError`. */

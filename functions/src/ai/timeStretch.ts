@@ -8,23 +8,22 @@ import type { PcmAudio } from './wav';
 const SEGMENT_SEC = 0.015;
 /** Pitch lies far below this rate, so the search skips the samples in between. */
 const SEARCH_RATE_HZ = 8_000;
+/** Enough points to compare the shape of two segments. The first clip waits for this work. */
+const COMPARISON_POINT_COUNT = 20;
 
 /** Returns the offset in `candidates` at which the samples differ least from `target`. */
 function findSimilarOffset(
   candidates: Int16Array,
   target: Int16Array,
-  stride: number,
+  offsetStride: number,
 ): number {
   let bestOffset = 0;
   let bestDistance = Infinity;
+  const pointStride = Math.ceil(target.length / COMPARISON_POINT_COUNT);
   const maxOffset = candidates.length - target.length;
-  for (let offset = 0; offset <= maxOffset; offset += stride) {
+  for (let offset = 0; offset <= maxOffset; offset += offsetStride) {
     let distance = 0;
-    for (
-      let index = 0;
-      index < target.length && distance < bestDistance;
-      index += stride
-    ) {
+    for (let index = 0; index < target.length; index += pointStride) {
       distance += Math.abs(candidates[offset + index]! - target[index]!);
     }
     if (distance < bestDistance) {
@@ -42,7 +41,7 @@ export function changeSpeed(audio: PcmAudio, speed: number): PcmAudio {
   }
   const { samples, sampleRateHz } = audio;
   const segmentLength = Math.round(SEGMENT_SEC * sampleRateHz);
-  const stride = Math.round(sampleRateHz / SEARCH_RATE_HZ);
+  const offsetStride = Math.round(sampleRateHz / SEARCH_RATE_HZ);
   // Zero padding keeps every read below in range.
   const input = new Int16Array(samples.length + 3 * segmentLength);
   input.set(samples);
@@ -66,7 +65,7 @@ export function changeSpeed(audio: PcmAudio, speed: number): PcmAudio {
       searchIndex + 2 * segmentLength,
     );
     const matchIndex =
-      searchIndex + findSimilarOffset(candidates, continuation, stride);
+      searchIndex + findSimilarOffset(candidates, continuation, offsetStride);
     const segment = output.subarray(outputIndex, outputIndex + segmentLength);
     for (let index = 0; index < segment.length; index++) {
       const weight = index / segmentLength;

@@ -32,7 +32,7 @@ function expandContractions(text: string): string {
 
 /** Drops what is never a mistake: case, punctuation, fillers, stutters and contractions. */
 function splitSpokenWords(text: string): string[] {
-  return splitWords(expandContractions(text))
+  return splitWords(expandContractions(text).replaceAll('-', ' '))
     .filter(word => !FILLER.test(word))
     .filter((word, index, words) => word !== words[index - 1]);
 }

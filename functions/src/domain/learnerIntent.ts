@@ -12,7 +12,7 @@ const KOREAN_REQUEST_SUFFIX =
   '( 좀)?( ?(말|말씀|얘기)?해 ?(요|줘요?|주세요|줄래요?|주실래요|주시겠어요)?|요)?';
 
 const GOODBYE_PHRASES = [
-  '(good ?)?bye',
+  '((it was )?(nice|good|fun) talking (to|with) you )?(good ?)?bye',
   'good ?night',
   "(i will |i'll )?(see|talk to|catch) (you|ya)( again)?( later| soon| tomorrow| next time| next week)?",
   "(let's )?talk (again )?(later|soon|tomorrow)",
@@ -64,10 +64,12 @@ const COURTESY_CLAUSE = compileClausePattern([COURTESY]);
 /** Bounds the backtracking of the patterns above. No request is longer. */
 const MAX_REQUEST_WORD_COUNT = 14;
 
-/** These ask for a repeat only when they are the whole turn. */
+/** These two apply to the whole turn. After "Yes," the same words answer a question. */
+const BARE_GOODBYE = /^((sorry|ok|okay|anyway|oh)\W+)+i (have|need) to go\W*$/i;
 const BARE_REPEAT_REQUEST = /^(sorry\W*|i['’]m sorry\?|[네예응]\?)$/i;
+const RESUMPTION = /\b(wait|actually|by the way|one more|question)\b|잠깐|\?/i;
 const REPORTED_SPEECH =
-  /["“].*?["”]|\b(said|says|told \w+|shouted|asked|(i|we|they|to|do you) say)\b[^.!?]*/gi;
+  /["“][^"“”]*["”]|\b(said|says|told \w+|shouted|asked|(i|we|they|to|do you) say)\b[^.!?]*/gi;
 
 /** Returns the clauses of `text` as lower-case words, without reported speech. */
 function splitOwnClauses(text: string): string[] {
@@ -84,6 +86,21 @@ function matchesClause(pattern: RegExp, clause: string): boolean {
   );
 }
 
+function isGoodbye(text: string, clauses: string[]): boolean {
+  const saysBye = clauses.some(clause => /^(good ?|bye )?bye$/.test(clause));
+  return (
+    matchesClause(GOODBYE_CLAUSE, clauses.at(-1) ?? '') ||
+    BARE_GOODBYE.test(text) ||
+    (saysBye && !RESUMPTION.test(text))
+  );
+}
+
+function isRepeatRequest(text: string, clauses: string[]): boolean {
+  return clauses.length > 0
+    ? clauses.every(clause => matchesClause(REPEAT_CLAUSE, clause))
+    : BARE_REPEAT_REQUEST.test(text);
+}
+
 export function detectLearnerIntent(learnerText: string): LearnerIntent | null {
   const text = normalizeText(learnerText);
   if (mentionsSelfHarm(text)) {
@@ -92,19 +109,11 @@ export function detectLearnerIntent(learnerText: string): LearnerIntent | null {
   const clauses = splitOwnClauses(text).filter(
     clause => !matchesClause(COURTESY_CLAUSE, clause),
   );
-  // A learner who goes on talking after a request has moved past it.
-  const lastClause = clauses.at(-1) ?? '';
-  if (matchesClause(GOODBYE_CLAUSE, lastClause)) {
+  if (isGoodbye(text, clauses)) {
     return 'goodbye';
   }
   if (clauses.some(clause => matchesClause(SLOWER_CLAUSE, clause))) {
     return 'slower';
   }
-  if (
-    matchesClause(REPEAT_CLAUSE, lastClause) ||
-    BARE_REPEAT_REQUEST.test(text)
-  ) {
-    return 'repeat';
-  }
-  return null;
+  return isRepeatRequest(text, clauses) ? 'repeat' : null;
 }

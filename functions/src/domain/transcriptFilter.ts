@@ -13,7 +13,7 @@ const SOUND_ANNOTATION = /\[[^[\]]*\]|\([^()]*\)|\*[^*]*\*|<\|[^|]*\|>|[♪♫]/
 
 /** Whole sentences from the video subtitles on which recognizers were trained. */
 const STOCK_CAPTIONS = [
-  /^(thank you|thanks)( all| so much| very much)? for watching( (and|please|this|my) .*)?$/,
+  /^(thank you|thanks)( all| so much| very much)? for watching( (this|my) video| (and|please) .*)?$/,
   /^(please |don't forget to )+(like (and )?)?subscribe\b/,
   /^(like and subscribe|subscribe to (my|our|the) channel)$/,
   /^(i'll )?see you in the next video$/,
@@ -21,6 +21,7 @@ const STOCK_CAPTIONS = [
   /^(\S+ ){0,2}시청 ?해 ?주셔서 (정말 )?(감사합니다|고맙습니다)$/,
   /^(구독.*좋아요|좋아요.*구독).*(부탁|눌러)/,
   /^다음 영상에서 (만나요|뵙겠습니다)$/,
+  /^ご視聴ありがとうございま(す|した)$/,
   /^(mbc|kbs|sbs|ytn) 뉴스 \S+입니다$/,
 ];
 
