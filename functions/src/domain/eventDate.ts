@@ -1,4 +1,4 @@
-import { parseDate } from 'chrono-node/en';
+import { parseDate } from 'chrono-node';
 import dayjs, { type Dayjs } from 'dayjs';
 import { findDatePhrases, MONTH_NAME } from './datePhrases';
 import { LOCAL_DATE_FORMAT } from './localDate';
