@@ -1,11 +1,11 @@
 /** The model proposes a correction, and these rules decide whether the learner sees it. */
+import { isFiller } from '../../../contract/endOfTurnWords';
 import { containsHangul } from '../../../contract/language';
 import type { CorrectionContent } from '../../../contract/session';
 import { splitWords } from '../../../contract/text';
 
 /** Fewer English words than this are a fragment. */
 const MIN_SENTENCE_WORD_COUNT = 3;
-const FILLER = /^(u+[hm]+|e+r+m*|[ae]+h+|h*m+)$/;
 
 /** A recast addresses the learner, so their "I was" comes back as "you were". */
 const SECOND_PERSON_FORMS = new Map([
@@ -33,7 +33,7 @@ function expandContractions(text: string): string {
 /** Drops what is never a mistake: case, punctuation, fillers, stutters and contractions. */
 function splitSpokenWords(text: string): string[] {
   return splitWords(expandContractions(text).replaceAll('-', ' '))
-    .filter(word => !FILLER.test(word))
+    .filter(word => !isFiller(word))
     .filter((word, index, words) => word !== words[index - 1]);
 }
 
@@ -72,6 +72,11 @@ function isRecastIn(
   );
 }
 
+/** True if the words of `quote` occur in a row in `text`, as `splitSpokenWords` reads both. */
+export function containsQuote(text: string, quote: string): boolean {
+  return containsPhrase(splitSpokenWords(text), splitSpokenWords(quote));
+}
+
 /** False for a fragment and for Korean, which are not worth a correction request. */
 export function isCorrectable(learnerText: string): boolean {
   const englishWords = splitSpokenWords(learnerText).filter(
@@ -91,7 +96,7 @@ export function isValidCorrection(
     .filter(containsHangul)
     .every(word => suggestion.includes(word));
   return (
-    containsPhrase(splitSpokenWords(learnerText), original) &&
+    containsQuote(learnerText, correction.original) &&
     original.join(' ') !== suggestion.join(' ') &&
     keepsKorean &&
     isRecastIn(splitSpokenWords(replyText), original, suggestion)
