@@ -5,6 +5,7 @@ import type {
   SummaryInput,
   SummaryOutput,
 } from '../../../functions/src/ai/prompts/summary';
+import { removeDatePhrases } from '../../../functions/src/domain/datePhrases';
 import type { FactProposal } from '../../../functions/src/domain/factProposal';
 import { describeFact, findEventName } from './factPhrases';
 import { translateNounToKorean } from './korean/translation';
@@ -41,6 +42,19 @@ const KOREAN_HIGHLIGHTS: Record<FactCategory, string> = {
   other: '',
 };
 
+/** Dates a plan from the learner's next clause, when that is only a date: "On Monday". */
+function addAnsweredDate(
+  statement: Statement,
+  nextClause: TurnClause | undefined,
+): Statement {
+  const isUndatedPlan = statement.kind === 'plan' && !statement.datePhrase;
+  const isDate =
+    nextClause && /^(?:it is)?$/i.test(removeDatePhrases(nextClause.text));
+  return isUndatedPlan && isDate
+    ? { ...statement, datePhrase: nextClause.text }
+    : statement;
+}
+
 function proposeFact(
   { kind, detail, factText, datePhrase }: Statement,
   quote: string,
@@ -72,11 +86,18 @@ function listLabels(
   facts: FactProposal[],
   language: InterfaceLanguage,
 ): string[] {
-  const eventLabels = facts
-    .flatMap(fact => findEventName(fact.text) ?? [])
-    .flatMap(name =>
-      language === 'en' ? `your ${name}` : (translateNounToKorean(name) ?? []),
+  const eventLabels = facts.flatMap(({ text }) => {
+    const name = findEventName(text);
+    // "Has their sister's wedding" is not the learner's wedding.
+    const determiner = text.includes("'s ") ? 'the' : 'your';
+    return (
+      (name &&
+        (language === 'en'
+          ? `${determiner} ${name}`
+          : translateNounToKorean(name))) ??
+      []
     );
+  });
   const mentions = clauses
     .filter(clause => !findEventName(clause.text))
     .map(clause => findTopic(clause.text));
@@ -124,8 +145,14 @@ export function createSummary({
   lines,
 }: SummaryInput): SummaryOutput {
   const clauses = parseTranscript(lines);
-  const facts = clauses.flatMap(({ statement, original }) =>
-    statement ? proposeFact(statement, original, knownFacts) : [],
+  const facts = clauses.flatMap(({ statement, original }, index) =>
+    statement
+      ? proposeFact(
+          addAnsweredDate(statement, clauses[index + 1]),
+          original,
+          knownFacts,
+        )
+      : [],
   );
   const labels = listLabels(clauses, facts, language);
   // Events are already named by their labels.

@@ -66,7 +66,7 @@ export const TOPICS = [
   defineTopic(
     'the outdoors',
     '야외 활동',
-    'hik(?:e|ed|ing), mountains?, camping, fishing, park, river, a walk, outside',
+    'hik(?:e|ed|ing), mountains?, camping, fishing, park, river, a walk',
     `Do you prefer the mountains or the sea? Where do you go for fresh air? Who do you usually go with?
     What does time outdoors do for your mood?`,
   ),

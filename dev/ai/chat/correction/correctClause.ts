@@ -2,7 +2,8 @@ import { compileWordPattern } from '../english/wordClasses';
 import { NOUN_RULES } from './nounRules';
 import { PHRASE_RULES } from './phraseRules';
 import type { LocalizedText } from './rule';
-import { VERB_RULES } from './verbRules';
+import { TENSE_RULES } from './tenseRules';
+import { COPULA_RULES, VERB_RULES } from './verbRules';
 
 export interface ClauseCorrection {
   suggestion: string;
@@ -10,13 +11,18 @@ export interface ClauseCorrection {
 }
 
 /** In order of importance. */
-const REWRITES = [...VERB_RULES, ...PHRASE_RULES, ...NOUN_RULES].flatMap(
-  ({ reason, rewrites }) =>
-    rewrites.map(([source, replacement]) => ({
-      reason,
-      pattern: compileWordPattern(source),
-      replacement,
-    })),
+const REWRITES = [
+  ...COPULA_RULES,
+  ...TENSE_RULES,
+  ...VERB_RULES,
+  ...PHRASE_RULES,
+  ...NOUN_RULES,
+].flatMap(({ reason, rewrites }) =>
+  rewrites.map(([source, replacement]) => ({
+    reason,
+    pattern: compileWordPattern(source),
+    replacement,
+  })),
 );
 
 /** Fixes every known mistake, so that a recast repeats none. The note explains the first. */
@@ -28,14 +34,14 @@ export function correctClause(clause: string): ClauseCorrection | null {
     if (!match) {
       continue;
     }
-    const suffixLength = suggestion.length - match.index - match[0].length;
     // The cast selects one overload of `replace`, which accepts both types.
-    suggestion = suggestion.replace(pattern, replacement as string);
-    const newWords = suggestion.slice(
-      match.index,
-      suggestion.length - suffixLength,
-    );
-    const change = `${match[0]} → ${newWords.trim()}`;
+    const rewrittenText = suggestion.replace(pattern, replacement as string);
+    const startIndex = suggestion.lastIndexOf(' ', match.index) + 1;
+    const suffixLength = suggestion.length - match.index - match[0].length;
+    const change = [suggestion, rewrittenText]
+      .map(text => text.slice(startIndex, text.length - suffixLength))
+      .join(' → ');
+    suggestion = rewrittenText;
     note ??= { en: `${reason.en}: ${change}`, ko: `${reason.ko}: ${change}` };
   }
   return note && { suggestion, note };

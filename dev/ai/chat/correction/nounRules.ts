@@ -13,7 +13,7 @@ const ADJECTIVE = `(?:very |really )?${createAlternation(`
   interesting, beautiful, busy, hard, difficult, expensive, famous, English`)}`;
 const NOUN_MODIFIER = createAlternation(`
   office, software, web, game, graphic, IT, trading, design, marketing, insurance, university,
-  college, math, police, tech, ${ADJECTIVE}`);
+  college, high school, math, police, tech, ${ADJECTIVE}`);
 const PUBLIC_PLACE = createAlternation(`
   office, gym, airport, library, station, beach, supermarket, museum, dentist, pharmacy,
   department store, convenience store, movie theater, restaurant, cafe`);
@@ -64,7 +64,7 @@ export const NOUN_RULES: CorrectionRule[] = [
         insertIndefiniteArticle,
       ],
       [
-        `(I am|I'm|s?he is|s?he's|(?<=^my \\w+ )is|works? as) ((?:${NOUN_MODIFIER} )?${JOB})(?<!manager|professor)${PHRASE_END}`,
+        `(I am|I'm|I was|s?he is|s?he's|(?<=^my \\w+ )is|works? as) ((?:${NOUN_MODIFIER} )?(?:${JOB}|child|kid))(?<!manager|professor)${PHRASE_END}`,
         insertIndefiniteArticle,
       ],
       [
@@ -88,7 +88,7 @@ export const NOUN_RULES: CorrectionRule[] = [
     },
     rewrites: [
       [
-        `(?<!\\b(?:an?|the|my|number|chapter|level|part|day) )(two|three|four|five|six|seven|eight|nine|ten|many|several|[2-9]) (${COUNT_NOUN}|year|month|week|day|hour|kid|child)(?:${PHRASE_END}|(?= ago))`,
+        `(?<!\\b(?:an?|the|my|number|chapter|level|part|day) )(two|three|four|five|six|seven|eight|nine|ten|many|several|one of my|[2-9]) (${COUNT_NOUN}|year|month|week|day|hour|kid|child)(?:${PHRASE_END}|(?= ago))`,
         pluralizeLastWord,
       ],
       [
@@ -98,11 +98,9 @@ export const NOUN_RULES: CorrectionRule[] = [
     ],
   },
   {
-    reason: {
-      en: 'This noun takes no "s"',
-      ko: '이 명사에는 s를 붙이지 않아요',
-    },
+    reason: { en: 'This noun is not counted', ko: '셀 수 없는 명사예요' },
     rewrites: [
+      [`many (work|money|homework|stress|information)${PHRASE_END}`, 'much $1'],
       [
         '(homework|information|advice|furniture|luggage|equipment|housework|children)s',
         '$1',

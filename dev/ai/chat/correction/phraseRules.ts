@@ -30,6 +30,18 @@ export const PHRASE_RULES: CorrectionRule[] = [
   },
   {
     reason: {
+      en: 'What causes a feeling ends in "-ing"',
+      ko: '감정을 일으키는 대상은 -ing로 말해요',
+    },
+    rewrites: [
+      [
+        `(?<=^(?:the|this|my) (?:movie|book|class|meeting|game|job|trip) (?:is|was)(?: ${INTENSIFIER})* )(bor|excit|interest)ed$`,
+        '$1ing',
+      ],
+    ],
+  },
+  {
+    reason: {
       en: 'No linking word is needed here',
       ko: '여기에는 전치사가 필요 없어요',
     },
@@ -92,6 +104,8 @@ export const PHRASE_RULES: CorrectionRule[] = [
         '(?<!\\b(?:no|any|some|many|one|few) )more (better|worse|easier|bigger|cheaper|faster|harder|happier)',
         '$1',
       ],
+      ['more (tall|cheap|old|young|small|fast|short|long)(?= than|$)', '$1er'],
+      ['(?<=^I )(like|love) very much (\\w+)$', '$1 $2 very much'],
       ['^I have (\\S+ years old)$', 'I am $1'],
       ['eat (medicine|pills)', 'take $1'],
       ['ate (medicine|pills)', 'took $1'],

@@ -5,7 +5,7 @@ export type Sentiment = 'positive' | 'negative' | 'neutral';
 const POSITIVE_PATTERN = compileWordList(`
   good, great, nice, fine, fun, funny, happy, glad, excited, exciting, amazing, awesome, wonderful,
   fantastic, perfect, delicious, tasty, beautiful, cute, interesting, relaxing, relaxed, relieved,
-  proud, better, (?<!as )well, passed, won, promoted, promotion, enjoy(?:ed)?, loved, liked,
+  proud, better, (?<!as )well, passed, won, promoted, promotion, enjoy(?:ed)?, loved?, liked, like (?:it|them), best,
   success(?:ful)?, praised, got (?:married|engaged|a raise|a bonus|a new job|the job)`);
 
 const NEGATIVE_PATTERN = compileWordList(`
@@ -14,8 +14,8 @@ const NEGATIVE_PATTERN = compileWordList(`
   worried, nervous, anxious, scared, lonely, depressed, bored, boring, (?<!(?:work|stud|tr)\\w* )hard,
   difficult, tough, busy, failed, lost, missed, broken?, late, overtime, fight, fought, argued,
   yell(?:s|ed)?, shouted, scolded, cried, problems?, mistakes?, accident, disappointed, embarrassed,
-  frustrated, frustrating, fired, laid off, stolen, rude, crowded, noisy, too much, forgot,
-  (?:can|could|did) not sleep`);
+  frustrated, frustrating, fired, laid off, stolen, strict, hates?, rude, crowded, noisy, too much, forgot,
+  (?:can|could|did) not (?:sleep|eat)`);
 
 const NEGATION_PATTERN = /\b(?:not|no|never|nothing)\b(?: \S+){0,3} $/i;
 

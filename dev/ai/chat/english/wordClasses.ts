@@ -70,4 +70,4 @@ export const INTENSIFIER = createAlternation(
 );
 
 /** A lookahead for the end of a noun phrase. It tells "to office" from "to office parties". */
-export const PHRASE_END = `(?=$|,| (?:${TIME}|at|in|on|with|for|by|from|to|near|about|after|before|again|early|late)\\b)`;
+export const PHRASE_END = `(?=$|,| (?:${TIME}|and|at|in|on|with|for|by|from|to|near|about|after|before|again|early|late)\\b)`;

@@ -42,7 +42,7 @@ export const NOUNS = parseEntries(`
   우산=an umbrella, 장마=the rainy season, 미세먼지=fine dust, 주말=the weekend, 명절=a holiday,
   눈치=reading the room, 서울=Seoul, 부산=Busan, 제주|제주도=Jeju, 한국=Korea, 일본=Japan`);
 
-/** Stems of verbs, adjectives and set phrases. Any ending may follow. */
+/** Stems of intransitive verbs, adjectives and set phrases. Any ending may follow. */
 export const PREDICATE_STEMS = parseEntries(`
   피곤=tired, 힘들|힘든|힘드=tough, 졸려|졸리|졸렸=sleepy, 배고프|배고파|배고팠=hungry,
   배불러|배부르=full, 바쁘|바빠|바빴|바쁜=busy, 아프|아파요|아파서|아팠=sick, 행복=happy,
@@ -51,14 +51,18 @@ export const PREDICATE_STEMS = parseEntries(`
   지루|재미없=boring, 재미있|재밌=fun, 설레|신나|신났=excited, 뿌듯=proud, 서운|섭섭=hurt,
   부끄|창피=embarrassed, 무서|무섭=scary, 귀찮=a hassle, 귀여|귀엽=cute, 예쁘|예뻐|예뻤=pretty,
   맛있=delicious, 매워|매운|맵|매웠=spicy, 어려|어렵=difficult, 쉬워|쉬운|쉽=easy,
-  비싸|비쌌|비싼=expensive, 추워|춥|추웠|추운=cold, 더워|덥|더웠|더운=hot, 좋아해|좋아하=like,
-  싫어=don't like, 좋=good, 괜찮=fine, 먹었=ate, 마셨=drank, 갔=went, 봤=saw, 만났=met, 샀=bought,
+  비싸|비쌌|비싼=expensive, 추워|춥|추웠|추운=cold, 더워|덥|더웠|더운=hot, 
+  싫어=don't like, 좋=good, 괜찮=fine, 
   쉬었=rested, 잤=slept, 안녕하세요=hello, 반가|반갑=nice to meet you,
   감사합|감사해|고마워|고맙=thank you, 미안|죄송=sorry, 몰라|모르겠=I don't know`);
 
-/** Whole words that are glossed but are too minor to offer in a reply. */
+/** Stems of the verbs that take an object. Any ending may follow. */
+export const TRANSITIVE_STEMS = parseEntries(`
+  있=have, 좋아해|좋아하|좋아합=like, 먹었=ate, 마셨=drank, 갔=went to, 봤=saw, 만났=met, 샀=bought, 했=did`);
+
+/** Matched as whole words. */
 export const FUNCTION_WORDS = parseEntries(`
   오늘|오늘은=today, 어제|어제는=yesterday, 내일|내일은=tomorrow, 모레=the day after tomorrow,
   지금=now, 요즘=these days, 너무=so, 정말|진짜=really, 아주=very, 많이=a lot, 조금|좀=a little,
-  네|예|응=yes, 아니|아니요|아뇨=no, 안녕=hi, 그리고=and, 그래서=so, 근데|그런데|하지만=but,
+  네|예|응=yes, 아니|아니요|아뇨=no, 안|못=not, 안녕=hi, 그리고=and, 그래서=so, 근데|그런데|하지만=but,
   저는|나는|제가|내가=I`);

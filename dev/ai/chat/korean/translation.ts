@@ -1,5 +1,11 @@
 import { isFiller } from '../../../../contract/endOfTurnWords';
-import { FUNCTION_WORDS, NOUNS, PREDICATE_STEMS } from './glossary';
+import { detectLineLanguage } from '../../../../contract/language';
+import {
+  FUNCTION_WORDS,
+  NOUNS,
+  PREDICATE_STEMS,
+  TRANSITIVE_STEMS,
+} from './glossary';
 
 /** The lookbehind skips a particle that is attached to an English word. */
 const KOREAN_WORD_PATTERN = /(?<![\w가-힣])[가-힣]+/g;
@@ -9,26 +15,43 @@ const NOUN_SUFFIX_PATTERN =
 const REDUNDANT_ARTICLE_PATTERN =
   /\b((?:an?|the|my|our|his|her|their|your|many|every|no|good|big|new|important|long|first) )(?:an?|the) /gi;
 
+/** A Korean sentence ends with its verb: "tomorrow a meeting have". */
+const VERB_FINAL_PATTERN = new RegExp(
+  `^(?:I )?((?:today |yesterday |tomorrow )?)(.+) (${[...TRANSITIVE_STEMS.values()].join('|')})$`,
+);
+
 export interface KoreanWord {
   korean: string;
   /** Null if the glossary lacks the word. */
   english: string | null;
+  /** False for a word that is too basic to offer in a reply. */
+  isContentWord: boolean;
 }
 
+/** Finds the longest stem of `word` in the glossary. */
 function lookUpWord(word: string): KoreanWord {
   if (FUNCTION_WORDS.has(word)) {
-    return { korean: word, english: FUNCTION_WORDS.get(word)! };
+    return {
+      korean: word,
+      english: FUNCTION_WORDS.get(word)!,
+      isContentWord: false,
+    };
   }
   for (let length = word.length; length > 0; length--) {
     const stem = word.slice(0, length);
     if (NOUNS.has(stem) && NOUN_SUFFIX_PATTERN.test(word.slice(length))) {
-      return { korean: stem, english: NOUNS.get(stem)! };
+      return { korean: stem, english: NOUNS.get(stem)!, isContentWord: true };
     }
-    if (PREDICATE_STEMS.has(stem)) {
-      return { korean: word, english: PREDICATE_STEMS.get(stem)! };
+    const english = PREDICATE_STEMS.get(stem) ?? TRANSITIVE_STEMS.get(stem);
+    if (english) {
+      return {
+        korean: word,
+        english,
+        isContentWord: PREDICATE_STEMS.has(stem),
+      };
     }
   }
-  return { korean: word, english: null };
+  return { korean: word, english: null, isContentWord: true };
 }
 
 /** Returns the Korean words of `text` in order, without fillers. Known nouns lose their particles. */
@@ -42,6 +65,9 @@ export function translateKnownWords(text: string): string {
   const translatedText = text
     .replace(/(?<=[a-z])[가-힣]+/gi, '')
     .replace(KOREAN_WORD_PATTERN, word => lookUpWord(word).english ?? word);
+  if (detectLineLanguage(text) === 'ko') {
+    return translatedText.replace(VERB_FINAL_PATTERN, '$1I $3 $2');
+  }
   return translatedText === text
     ? text
     : translatedText.replace(REDUNDANT_ARTICLE_PATTERN, '$1');

@@ -1,6 +1,7 @@
 import { isLikelyComplete } from '../../../../contract/endOfTurn';
 import { containsHangul } from '../../../../contract/language';
-import { normalizeText, splitWords } from '../../../../contract/text';
+import { joinText, normalizeText, splitWords } from '../../../../contract/text';
+import { isCorrectable } from '../../../../functions/src/domain/correction';
 import {
   correctClause,
   type ClauseCorrection,
@@ -36,7 +37,8 @@ const SENTENCE_BOUNDARY = /(?<=[.!?])(?<!\b(?:Mrs?|Ms|Dr|[ap]\.m)\.|\.\.)\s/;
 const CLAUSE_BOUNDARY = new RegExp(
   [
     `,? (?:but|because) (?=${SUBJECT}|my )`,
-    `(?<!\\bmy \\w+(?= and I\\b)(?<=^(?:${TIME},? )?my \\w+)),? (?:and|so) (?=${SUBJECT})`,
+    // "My wife and I" is one subject.
+    `(?<!^(?:${TIME},? )?(?:my )?\\w+(?= and)),? (?:and|so) (?=${SUBJECT})`,
     `(?<!(?:^|, )${TIME}|^(?:if|when) [^,]*|\\b(?:I|${FILLER})), (?=${SUBJECT}|${QUESTION_START})`,
     ' (?=(?:and|how about|what about) you$)',
   ].join('|'),
@@ -57,7 +59,7 @@ function removeDisfluencies(clause: string): string {
   const text = (/[a-z]|^\S+$/.test(clause) ? clause : clause.toLowerCase())
     .replace(/’/g, "'")
     .replace(INNER_FILLER, '')
-    .replace(/\.{2,}|[^\p{L}\p{N} ',.:&%$-]/gu, ' ');
+    .replace(/\.{2,}|[^\p{L}\p{N} ',.:&%$/-]/gu, ' ');
   return normalizeText(text)
     .replace(/\b(?!so\b)(\w+)(?:,? \1\b)+/gi, '$1')
     .replace(/\bim\b/gi, "I'm")
@@ -75,7 +77,9 @@ function parseClause(original: string, hasQuestionMark: boolean): Clause {
     QUESTION_START_PATTERN.test(expandContractions(fluentText)) ||
     (hasQuestionMark && QUESTION_CUE_PATTERN.test(fluentText));
   const correction =
-    !isQuestion && isShortClause(fluentText) ? correctClause(fluentText) : null;
+    !isQuestion && isCorrectable(fluentText) && isShortClause(fluentText)
+      ? correctClause(fluentText)
+      : null;
   const text = expandContractions(
     translateKnownWords(correction?.suggestion ?? fluentText),
   );
@@ -102,12 +106,17 @@ export function parseClauses(line: string): Clause[] {
 
 /** Returns `clause` as the companion would say it back, or null if that could sound garbled. */
 export function recastClause({ text }: Clause): string | null {
+  // Only a final "with you" is known to be an object, which becomes "me".
+  const [leadingText = '', preposition] = text.split(/ (with|to|for) you$/);
   const isSafe =
     isShortClause(text) &&
     isLikelyComplete(text) &&
     !containsHangul(text) &&
-    !/\byour?\b/i.test(text);
-  return isSafe ? decapitalizeText(convertToSecondPerson(text)) : null;
+    !/\byour?\b/i.test(leadingText);
+  const recast = decapitalizeText(convertToSecondPerson(leadingText));
+  return isSafe
+    ? joinText(recast, preposition ? `${preposition} me` : '')
+    : null;
 }
 
 /** Returns the one clause of a turn that the reply recasts and the note explains. */

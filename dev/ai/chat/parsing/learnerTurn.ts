@@ -14,41 +14,51 @@ export interface TurnClause extends Clause {
   statement: Statement | null;
 }
 
+const PREFERENCE_QUESTION_PATTERN =
+  /(?:What|Which|Who)[^.!?]* (?:do you like|favorite)[^.!?]*\?$/i;
 const JOB_PATTERN = new RegExp(`\\b${JOB}$`, 'i');
 
-/** Returns the sentence that a short answer stands for: "Pizza" for "I like pizza". */
-function expandAnswer(answer: string, question: string): string {
-  const eventName = /How did the (.+) go\?$/.exec(question)?.[1];
-  if (eventName && /^it (?:was|went|did not go) /i.test(answer)) {
+/** Rewrites "It went well" or "Good" as a statement about the event that was asked about. */
+function expandOutcome(answer: string, eventName: string): string {
+  if (/^it (?:was|went|did not go) /i.test(answer)) {
     return answer.replace(/^it/i, `the ${eventName}`);
   }
-  const sentiment = detectSentiment(answer);
-  if (eventName && /^\S+(?: \S+)?$/.test(answer) && sentiment !== 'neutral') {
-    return `the ${eventName} was ${answer.toLowerCase()}`;
+  const isRating =
+    /^\S+(?: \S+)?$/.test(answer) &&
+    !answer.startsWith('I ') &&
+    detectSentiment(answer) !== 'neutral';
+  return isRating
+    ? `the ${eventName} ${/well$/i.test(answer) ? 'went' : 'was'} ${answer.toLowerCase()}`
+    : answer;
+}
+
+/** Returns the sentence that a noun would stand for as the answer to `question`. */
+function expandNoun(noun: string, question: string): string | null {
+  if (/your name\?$/.test(question) && detectSentiment(noun) === 'neutral') {
+    return `my name is ${noun}`;
   }
-  if (!isNounPhrase(answer)) {
-    return answer;
-  }
-  if (/your name\?$/.test(question) && sentiment === 'neutral') {
-    return `my name is ${answer}`;
-  }
-  if (containsHangul(answer)) {
-    return answer;
+  if (containsHangul(noun)) {
+    return null;
   }
   if (/Where do you live\?$/i.test(question)) {
-    return `I live in ${answer.replace(/^in /i, '')}`;
+    return `I live in ${noun.replace(/^in /i, '')}`;
   }
-  if (/for work\?$/.test(question) && JOB_PATTERN.test(answer)) {
-    return `I work as ${addIndefiniteArticle(answer.toLowerCase())}`;
+  if (/for work\?$/.test(question) && JOB_PATTERN.test(noun)) {
+    return `I work as ${addIndefiniteArticle(decapitalizeText(noun))}`;
   }
-  if (
-    /(?:What|Which|Who)[^.!?]* (?:do you like|favorite)[^.!?]*\?$/i.test(
-      question,
-    )
-  ) {
-    return `I like ${decapitalizeText(answer)}`;
+  return PREFERENCE_QUESTION_PATTERN.test(question)
+    ? `I like ${decapitalizeText(noun)}`
+    : null;
+}
+
+function expandAnswer(answer: string, question: string): string {
+  const eventName = /How did the (.+) go\?$/.exec(question)?.[1];
+  if (eventName) {
+    return expandOutcome(answer, eventName);
   }
-  return answer;
+  const noun = answer.replace(/^(?:maybe|probably|just|it is) /i, '');
+  const sentence = expandNoun(noun, question);
+  return sentence && isNounPhrase(noun) ? sentence : answer;
 }
 
 export function parseLearnerTurn(

@@ -152,10 +152,19 @@ export const STATEMENT_RULES = [
     `(?:${PROGRESSIVE} (?:preparing|studying|practicing|working on)|I (?:have to |need to )?prepare)(?: for)? (${EVENT_PHRASE})`,
     'Is preparing for $1',
   ),
-  defineRule('plan', `${INTENTION} go to (.+)`, 'Is going to $1'),
   defineRule(
     'plan',
-    `${INTENTION} (?!not |never |be |try$|think|see$|tell |say )(.+)`,
+    `I (?:(?:have|need) to (?:give|do|make|take)|am (?:giving|doing|making|taking)) (${EVENT_PHRASE})`,
+    'Has $1',
+  ),
+  defineRule(
+    'plan',
+    `${INTENTION} go to (?!(?:bed|sleep|work)\\b)(.+)`,
+    'Is going to $1',
+  ),
+  defineRule(
+    'plan',
+    `${INTENTION} (?!not |never |be |try$|think|see$|tell |say |go (?:home|to)\\b|sleep|rest)(.+)`,
     'Is going to $1',
   ),
   defineRule(
@@ -186,8 +195,13 @@ export const STATEMENT_RULES = [
 export const DATED_STATEMENT_RULES = [
   defineRule(
     'plan',
-    `(${DETERMINER} ${EVENT_NAME}) (?:is|(?:is |was |got |has been )?(?:moved|postponed|changed))`,
+    `(?:there )?is (${EVENT_PHRASE}|my first day.*)`,
     'Has $1',
+  ),
+  defineRule(
+    'plan',
+    `${DETERMINER} (${EVENT_NAME}) (?:is|(?:is |was |got |has been )?(?:moved|postponed|changed))`,
+    'Has the $1',
   ),
   defineRule(
     'plan',

@@ -5,7 +5,7 @@ import {
   findDatePhrases,
   removeDatePhrases,
 } from '../../../../functions/src/domain/datePhrases';
-import { capitalizeText } from '../english/grammar';
+import { capitalizeText, decapitalizeText } from '../english/grammar';
 import {
   compileWordList,
   compileWordPattern,
@@ -45,6 +45,14 @@ const TRAILING_ADVERBIAL =
 const SUBORDINATE_CLAUSE =
   /(?:,| (?:that|which|who|when|where|while|if|but|though|and (?:am|have|like|love|work|live)))\s.*/i;
 
+/** Keeps the learner's capitals, which `findDatePhrases` drops. */
+function findDatePhrase(text: string): string | null {
+  const phrase = findDatePhrases(text).at(-1);
+  return phrase
+    ? decapitalizeText(compileWordPattern(phrase).exec(text)?.[0] ?? phrase)
+    : null;
+}
+
 /** Reduces a clause to subject, verb and complement. */
 function removeAdverbials(text: string): string {
   return removeDatePhrases(text.replace(/\b(?:tomorrow|today)'s/i, 'the'))
@@ -72,7 +80,7 @@ function isSelfContained(detail: string): boolean {
 }
 
 export function parseStatement({ text, isQuestion }: Clause): Statement | null {
-  const datePhrase = findDatePhrases(text).at(-1) ?? null;
+  const datePhrase = findDatePhrase(text);
   const isUpcoming = datePhrase !== null && !PAST_TIME_PATTERN.test(text);
   const coreText = expandIntroduction(removeAdverbials(text));
   const rule = [

@@ -1,9 +1,7 @@
 import { containsHangul } from '../../../../contract/language';
 import { splitWords } from '../../../../contract/text';
-import {
-  NOT_ADDRESSED_MARKER,
-  type ReplyData,
-} from '../../../../functions/src/ai/prompts/replyPrompt';
+import type { ReplyData } from '../../../../functions/src/ai/prompts/replyPrompt';
+import { isNounPhrase } from '../english/grammar';
 import { detectSentiment } from '../english/sentiment';
 import {
   findCorrectedClause,
@@ -12,7 +10,7 @@ import {
 } from '../parsing/clauses';
 import { parseLearnerTurn, type TurnClause } from '../parsing/learnerTurn';
 import { findTopic } from '../topics';
-import { answerQuestion } from './answers';
+import { replyToExchange, replyToNounAnswer } from './answerReplies';
 import {
   createConversation,
   sortByLastUse,
@@ -26,27 +24,22 @@ import {
   listTopicQuestions,
   rankQuestions,
 } from './nextQuestions';
-import {
-  isDecliningAnswer,
-  replyToRemark,
-  replyToSetPhrase,
-} from './smallTalk';
+import { replyToQuestion } from './questionReplies';
+import { replyToRemark } from './remarkReplies';
+import { isDecliningAnswer, replyToSetPhrase } from './setPhraseReplies';
 import { replyToStatement } from './statementReplies';
 
 /** A clause without a known mistake may hold an unknown one, so only a short one is said back. */
 const MAX_ECHO_WORD_COUNT = 9;
+const MIN_ECHO_WORD_COUNT = 3;
 const FALLBACK_REACTION = 'I see.';
-
-const ANNOUNCEMENT_PATTERN =
-  /^(?:in [\w .]+ (?:meters|kilometers|feet|miles),? )?(?:turn|keep) (?:left|right)\b|^(?:the next|this) (?:stop|station) is\b|\bdoors are (?:closing|opening|on your)|\byour destination\b|^attention,? (?:please|passengers)|이번 (?:역|정류장)은|(?:좌|우)회전입니다/i;
-const PREFERENCE_QUESTION_PATTERN = /^What (?:kind of )?\w+ do you like/;
 
 function listEchoes(clause: Clause, conversation: Conversation): string[] {
   const recast = recastClause(clause);
-  if (
-    !recast ||
-    (!clause.correction && splitWords(recast).length > MAX_ECHO_WORD_COUNT)
-  ) {
+  const wordCount = splitWords(clause.text).length;
+  const hasEchoLength =
+    wordCount >= MIN_ECHO_WORD_COUNT && wordCount <= MAX_ECHO_WORD_COUNT;
+  if (!recast || !(clause.correction || hasEchoLength)) {
     return [];
   }
   if (detectSentiment(clause.text) === 'negative') {
@@ -65,20 +58,22 @@ function replyToClauses(
   const text = clauses.map(clause => clause.text).join('. ');
   const question = clauses.findLast(clause => clause.isQuestion);
   if (question) {
-    return answerQuestion(question.text, conversation);
-  }
-  const setPhraseReply = replyToSetPhrase(text);
-  if (setPhraseReply) {
-    return setPhraseReply;
+    return replyToQuestion(question.text, conversation);
   }
   const mainClause =
     clauses.find(clause => clause.statement?.kind === 'name') ??
     clauses.findLast(clause => clause.statement) ??
     clauses[0];
   const echoes = mainClause ? listEchoes(mainClause, conversation) : [];
-  return mainClause?.statement
-    ? replyToStatement(mainClause.statement, echoes)
-    : replyToRemark(text, echoes);
+  if (mainClause?.statement) {
+    return replyToStatement(mainClause.statement, echoes);
+  }
+  return (
+    replyToExchange(text, conversation.lastCompanionText) ??
+    replyToSetPhrase(text) ??
+    replyToNounAnswer(text, conversation.lastCompanionText) ??
+    replyToRemark(text, echoes)
+  );
 }
 
 function listCandidates(
@@ -117,16 +112,12 @@ function listFollowUpQuestions(
   if (isDecliningAnswer(text)) {
     return [];
   }
-  const hasStatedPreference = clauses.some(
-    clause => clause.statement?.kind === 'like',
-  );
-  return listTopicQuestions(
-    findTopic(text) ?? findCurrentTopic(conversation),
-    conversation,
-  ).filter(
-    question =>
-      !(hasStatedPreference && PREFERENCE_QUESTION_PATTERN.test(question)),
-  );
+  const currentTopic = findCurrentTopic(conversation);
+  // A short answer continues the current topic, whatever words it holds.
+  const topics = isNounPhrase(text)
+    ? [currentTopic, findTopic(text)]
+    : [findTopic(text) ?? currentTopic];
+  return topics.flatMap(topic => listTopicQuestions(topic, conversation));
 }
 
 export function createReply({
@@ -137,9 +128,6 @@ export function createReply({
   const conversation = createConversation(data);
   if (intent) {
     return replyToIntent(intent, conversation);
-  }
-  if (ANNOUNCEMENT_PATTERN.test(learnerText)) {
-    return NOT_ADDRESSED_MARKER;
   }
   const clauses = parseLearnerTurn(learnerText, conversation.lastCompanionText);
   const { reactions, questions } = listCandidates(
@@ -153,7 +141,7 @@ export function createReply({
   );
   const replies = rankQuestions(
     [...questions, ...listFollowUpQuestions(clauses, conversation)],
-    learnerText,
+    clauses,
     conversation,
   ).map(question => `${reaction} ${question}`);
   return sortByLastUse(replies, conversation)[0]!;

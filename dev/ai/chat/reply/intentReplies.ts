@@ -1,6 +1,8 @@
 import type { LearnerIntent } from '../../../../functions/src/domain/learnerIntent';
+import { capitalizeText } from '../english/grammar';
 import { findLearnerName } from '../factPhrases';
 import { sortByLastUse, type Conversation } from './conversation';
+import { TRANSITIONS } from './nextQuestions';
 
 const REPEAT_PREFIXES = [
   'Sure.',
@@ -15,13 +17,18 @@ const SLOWER_PREFIXES = [
   'Of course, no hurry.',
 ];
 
+const TRANSITION_PATTERN = new RegExp(`^(?:${TRANSITIONS.join('|')}) `);
+
 function repeatLastSentence(
   prefixes: string[],
   conversation: Conversation,
 ): string {
   const [prefix] = sortByLastUse(prefixes, conversation);
-  const sentence = conversation.lastCompanionText.split(/(?<=[.!?]) /).at(-1);
-  return `${prefix} ${sentence || 'How are you today?'}`;
+  const sentence = conversation.lastCompanionText
+    .split(/(?<=[.!?]) /)
+    .at(-1)
+    ?.replace(TRANSITION_PATTERN, '');
+  return `${prefix} ${capitalizeText(sentence || 'How are you today?')}`;
 }
 
 export function replyToIntent(

@@ -1,4 +1,3 @@
-import { FUNCTION_WORDS } from '../korean/glossary';
 import { findKoreanWords } from '../korean/translation';
 import type { ReplyCandidates } from './conversation';
 
@@ -22,9 +21,7 @@ export function offerEnglish(
   learnerText: string,
   candidates: ReplyCandidates,
 ): ReplyCandidates {
-  const words = findKoreanWords(learnerText).filter(
-    word => !FUNCTION_WORDS.has(word.korean),
-  );
+  const words = findKoreanWords(learnerText).filter(word => word.isContentWord);
   if (words.length === 0) {
     return candidates;
   }

@@ -1,21 +1,23 @@
-import { JOB } from '../english/wordClasses';
+import { detectSentiment } from '../english/sentiment';
+import type { TurnClause } from '../parsing/learnerTurn';
 import { findTopic, TOPICS, type Topic } from '../topics';
 import { sortByLastUse, type Conversation } from './conversation';
 
-const NAME_QUESTION = "What's your name?";
-const TRANSITIONS = ['So,', 'By the way,', 'Tell me,', "I'm curious,"];
+/** Asked before any other new topic, because their answers are worth remembering. */
+const PROFILE_QUESTIONS = [
+  "What's your name?",
+  'What do you do for work?',
+  'What do you like to do for fun?',
+  'What are your plans this week?',
+];
+export const TRANSITIONS = ['So,', 'By the way,', 'Tell me,', "I'm curious,"];
 
-/** Pairs a question with the words of a fact or a learner line that already answer it. */
-const ANSWER_PATTERNS: [questionPattern: RegExp, answerPattern: RegExp][] = [
-  [
-    /your name/,
-    /\bname is\b|\bcall me\b|^(?:\w+, )?I(?:'m| am) [A-Z]|^Name is/m,
-  ],
-  [
-    /do for work/,
-    new RegExp(`\\bwork(?:s|ing)? (?:as|at|in|for)\\b|\\b${JOB}`, 'i'),
-  ],
-  [/do you live/, /\b(?:lives? in|moved to)\b/i],
+/** Pairs a question with the facts that already answer it. */
+const ANSWERING_FACTS: [questionPattern: RegExp, factPattern: RegExp][] = [
+  [/your name/, /^Name is /],
+  [/do for work/, /^Works /],
+  [/do you live/, /^Lives in /],
+  [/do for fun/, /^Likes (?:to |\w+ing)/],
 ];
 
 /** Returns the topic of the companion's last question, or else of the last two lines. */
@@ -45,18 +47,16 @@ export function listTopics({ localDate }: Conversation): Topic[] {
   return [...TOPICS.slice(startIndex), ...TOPICS.slice(0, startIndex)];
 }
 
-function isUnanswered(
-  question: string,
-  learnerText: string,
-  { facts, recentLines }: Conversation,
-): boolean {
-  const learnerLines = recentLines.filter(line => line.speaker === 'user');
-  const knownText = [...facts, ...learnerLines, { text: learnerText }]
-    .map(({ text }) => text)
-    .join('\n');
-  return !ANSWER_PATTERNS.some(
-    ([questionPattern, answerPattern]) =>
-      questionPattern.test(question) && answerPattern.test(knownText),
+function isAnsweredBy(question: string, factText: string): boolean {
+  if (/^What (?:kind of )?\w+ do you like/.test(question)) {
+    return (
+      factText.startsWith('Likes ') &&
+      findTopic(factText) === findTopic(question)
+    );
+  }
+  return ANSWERING_FACTS.some(
+    ([questionPattern, factPattern]) =>
+      questionPattern.test(question) && factPattern.test(factText),
   );
 }
 
@@ -77,16 +77,28 @@ export function listTopicQuestions(
 /** Orders `relevantQuestions`, then questions that change the topic, so that unasked ones lead. */
 export function rankQuestions(
   relevantQuestions: string[],
-  learnerText: string,
+  clauses: TurnClause[],
   conversation: Conversation,
 ): string[] {
+  const factTexts = [
+    ...clauses.flatMap(clause => clause.statement?.factText ?? []),
+    ...conversation.factTexts,
+  ];
+  const hasStatedFeeling = clauses.some(
+    ({ text }) =>
+      /^I (?:am|feel) /.test(text) && detectSentiment(text) !== 'neutral',
+  );
   const topics = listTopics(conversation);
   const questions = [
     ...relevantQuestions,
-    NAME_QUESTION,
+    ...PROFILE_QUESTIONS,
     ...topics.flatMap(topic => topic.questions.slice(0, 1)),
     ...topics.map(topic => topic.eitherOrQuestion),
-  ].filter(question => isUnanswered(question, learnerText, conversation));
+  ]
+    .filter(question => !factTexts.some(text => isAnsweredBy(question, text)))
+    .filter(
+      question => !(hasStatedFeeling && /^How \w+ you feel/.test(question)),
+    );
   const [transition] = sortByLastUse(TRANSITIONS, conversation);
   return sortByLastUse(questions, conversation).map(question =>
     relevantQuestions.includes(question)

@@ -1,7 +1,7 @@
 /** Answers questions about the learner from the facts and from the session so far. */
 import nlp from 'compromise';
 import { describeFact } from '../factPhrases';
-import { parseTranscript } from '../parsing/learnerTurn';
+
 import type { Conversation } from './conversation';
 
 const MAX_RECALLED_FACT_COUNT = 3;
@@ -9,7 +9,7 @@ const MAX_RECALLED_FACT_COUNT = 3;
 const MAX_RECALLED_WORD_COUNT = 24;
 
 const RECALL_QUESTION_PATTERN =
-  /\b(?:remember|forget|forgot|know (?:about me|me|my|who I|wh\w+ I))\b|^(?:wh\w+|how old)(?: \w+)? (?:(?:is|are|was) my|(?:do|did|am) I(?! say)|did we)\b/i;
+  /\b(?:remember|forget|forgot|know (?:about me|me|my|who I|wh\w+ I))\b|^(?:wh\w+|how old)(?: \w+)? (?:(?:is|are|was) my|(?:do|did|am) I(?! say$)|did we)\b/i;
 const GENERAL_QUESTION_PATTERN =
   /\b(?:me|who am I|who I am|last time|we talk(?:ed)?|anything|remember$)\b/i;
 
@@ -21,19 +21,6 @@ const FACT_PATTERNS: [questionPattern: RegExp, factPattern: RegExp][] = [
   [/\bworr/i, /^Is worried/],
   [/\b(?:plans?|going to|schedule)\b/i, /^Is \w+ing |^Has .* (?:on|in) /],
 ];
-
-/** Lists this session's facts, then the stored ones, newest first. */
-function listFactTexts({ facts, recentLines }: Conversation): string[] {
-  const sessionTexts = parseTranscript(recentLines).flatMap(
-    clause => clause.statement?.factText ?? [],
-  );
-  const storedTexts = facts
-    .toSorted((first, second) =>
-      second.learnedOn.localeCompare(first.learnedOn),
-    )
-    .map(fact => fact.text);
-  return [...new Set([...sessionTexts.reverse(), ...storedTexts])];
-}
 
 function selectFactTexts(question: string, factTexts: string[]): string[] {
   const [, factPattern] =
@@ -49,8 +36,8 @@ function selectFactTexts(question: string, factTexts: string[]): string[] {
     return [...new Set([...variedTexts, ...factTexts])];
   }
   const nouns: string[] = nlp(question.replace(/'s\b/g, ''))
-    .match('#Noun')
-    .not('(#Pronoun|my)')
+    .match('(#Noun|#Date)')
+    .not('(#Pronoun|my|this|next)')
     .out('array');
   return factTexts.filter(
     text =>
@@ -67,7 +54,7 @@ export function answerRecallQuestion(
   if (!RECALL_QUESTION_PATTERN.test(question)) {
     return null;
   }
-  const descriptions = selectFactTexts(question, listFactTexts(conversation))
+  const descriptions = selectFactTexts(question, conversation.factTexts)
     .flatMap(text => describeFact(text) ?? [])
     .slice(0, MAX_RECALLED_FACT_COUNT)
     .filter(
