@@ -13,6 +13,8 @@ export interface EventDate {
 
 /** A day and month at most this long ago mean this year. Earlier ones mean next year. */
 const RECENT_PAST_DAYS = 30;
+/** chrono's morning is 06:00. From a later hour, it would move "this morning" to the next day. */
+const REFERENCE_HOUR = 5;
 
 const PERIOD = /^(this|the|next|last) (weekend|week|month|year)$/;
 const PERIOD_OFFSETS: Record<string, number> = { next: 1, last: -1 };
@@ -78,7 +80,7 @@ export function resolveDatePhrase(
   phrase: string,
   localDate: string,
 ): EventDate | null {
-  const today = dayjs(localDate).hour(12);
+  const today = dayjs(localDate).hour(REFERENCE_HOUR);
   const day = resolveDay(phrase, today);
   if (!day.isValid()) {
     return null;

@@ -23,6 +23,7 @@ export interface Evidence {
   words: string[];
   /** Includes the keywords of the line's gloss. */
   keywords: string[];
+  hasGloss: boolean;
   companionText: string;
   /** The question that the line answers, or ''. */
   question: string;
@@ -30,10 +31,11 @@ export interface Evidence {
 
 /** Leaves room for one paraphrased word in three. */
 const MIN_SUPPORTED_KEYWORD_SHARE = 2 / 3;
+const MAX_KEYWORDS_PER_KOREAN_WORD = 2;
 
 /** A fact may add these to the learner's words: "I'm Jiho" gives "Name is Jiho". */
 const CONNECTING_KEYWORDS = extractKeywords(
-  'name called live work job like own',
+  'name called live work job own like love enjoy prefer interested want plan go try use play',
 );
 
 /** A comma or a conjunction that is followed by a new subject, or any "but". */
@@ -41,12 +43,12 @@ const CLAUSE_BOUNDARY =
   /(?:,| and| so| because) (?=(?:now )?(?:i|we|my|he|she)\b)| but /i;
 const FIRST_PERSON = /\b(?:i|we|me|us)\b(?! think| heard| know| guess)/;
 const OTHER_SUBJECT = new RegExp(
-  `^(?:(?:and|but|so|well|oh|yes|yeah|no|actually|i think|i heard) )*(?:(?:my|our) (?:\\w+ )?${OTHER_PERSON.source}|s?he\\b)|\\b(?:do|did|are|have|can) you\\b`,
+  `^(?:(?:and|but|so|well|oh|yes|yeah|no|actually|i think|i heard) )*(?:(?:my|our) (?:\\w+ )?${OTHER_PERSON.source}|(?:s?he|your)\\b|you\\b(?! know))|\\b(?:do|did|are|have|can) you\\b`,
 );
 const HYPOTHETICAL = /^(?:if|i wish)\b/;
 /** An answer that confirms the question, or refers to its subject. */
 const REFERS_TO_QUESTION =
-  /^(?:yes|yeah|yep|no|sure|of course|very|not)\b|\b(?:it|that|them)\b/;
+  /^(?:yes|yeah|yep|no|sure|of course|very|not)\b|^i (?:do|did|am|have)(?:n't)?$|\b(?:it|that|them)\b/;
 const RESCHEDULING =
   /\b(?:moved?|changed?|postponed?|delayed|rescheduled?|instead)\b|미뤄|연기|바뀌/i;
 
@@ -63,6 +65,7 @@ export function collectEvidence(lines: TranscriptLine[]): Evidence[] {
       text,
       words: toPlainWords(text).split(' '),
       keywords: extractKeywords(`${text} ${gloss}`),
+      hasGloss: gloss !== '',
       companionText,
       question:
         splitSentences(companionText).findLast(sentence =>
@@ -81,16 +84,17 @@ export function findQuotedLines(
   return evidence.filter(({ words }) => isSubset(quoteWords, words));
 }
 
-/** Returns the last of `passages` that shares the most keywords with `fact`, if any shares one. */
-export function findClosestPassage(
+/** Returns the `passages` that share the most keywords with `fact`, and at least one. */
+export function findClosestPassages(
   fact: FactContent,
   passages: string[],
-): string | undefined {
+): string[] {
   const keywords = getSubjectKeywords(fact);
   const counts = passages.map(passage =>
     countSharedItems(keywords, extractKeywords(passage)),
   );
-  return passages[counts.lastIndexOf(Math.max(1, ...counts))];
+  const maxCount = Math.max(1, ...counts);
+  return passages.filter((_, index) => counts[index] === maxCount);
 }
 
 export function mentionsRescheduling(text: string): boolean {
@@ -118,9 +122,13 @@ function hasSupportedKeywords(
   ) {
     return false;
   }
-  // A translation cannot be compared word by word.
-  if (line.keywords.some(containsHangul)) {
-    return true;
+  const koreanWordCount = line.keywords.filter(containsHangul).length;
+  // Without a gloss, only the length of a translation can be checked.
+  if (koreanWordCount > 0 && !line.hasGloss) {
+    return (
+      unsupportedKeywords.length <=
+      MAX_KEYWORDS_PER_KOREAN_WORD * koreanWordCount
+    );
   }
   const namesAndNumbers = fact.text.match(/(?<= )[\p{Lu}\d]\S*/gu) ?? [];
   return (
@@ -133,20 +141,20 @@ function hasSupportedKeywords(
   );
 }
 
-/** Returns the clause that states `fact`, or the answer to a question that states it. */
-function findStatement(fact: FactContent, line: Evidence): string | undefined {
+/** Returns the clauses that may state `fact`, or the answer to a question that states it. */
+function findStatements(fact: FactContent, line: Evidence): string[] {
   const clauses = splitSentences(line.text).flatMap(sentence =>
     sentence.split(CLAUSE_BOUNDARY),
   );
-  const closestClause = findClosestPassage(fact, clauses);
-  if (closestClause) {
-    return toPlainWords(closestClause);
+  const closestClauses = findClosestPassages(fact, clauses);
+  if (closestClauses.length > 0) {
+    return closestClauses.map(toPlainWords);
   }
-  const answer = toPlainWords(splitSentences(line.text)[0] ?? '');
+  const answer = toPlainWords(clauses[0] ?? '');
   const isAnswer =
     REFERS_TO_QUESTION.test(answer) &&
-    findClosestPassage(fact, [line.question]);
-  return isAnswer ? answer.replace(/^no\b/, 'not') : undefined;
+    findClosestPassages(fact, [line.question]).length > 0;
+  return isAnswer ? [answer.replace(/^no\b/, 'not')] : [];
 }
 
 function isAboutRightPerson(fact: FactContent, statement: string): boolean {
@@ -178,16 +186,18 @@ export function isSupportedByLine(
     return false;
   }
   const hasKorean = line.keywords.some(containsHangul);
-  const statement = findStatement(fact, line);
-  if (statement === undefined) {
-    return hasKorean;
+  const statements = findStatements(fact, line);
+  const assertions = statements.filter(
+    statement =>
+      !HYPOTHETICAL.test(statement) && isAboutRightPerson(fact, statement),
+  );
+  // Polarity and cues are English patterns, and the Korean may hold either.
+  if (hasKorean) {
+    return statements.length === 0 || assertions.length > 0;
   }
   const exchange = toPlainWords(`${line.question} ${line.text}`);
   return (
-    !HYPOTHETICAL.test(statement) &&
-    isAboutRightPerson(fact, statement) &&
-    (hasKorean ||
-      (hasSamePolarity(fact, statement) &&
-        findAttributes(fact).every(({ cue }) => cue.test(exchange))))
+    assertions.some(statement => hasSamePolarity(fact, statement)) &&
+    findAttributes(fact).every(({ cue }) => cue.test(exchange))
   );
 }

@@ -67,15 +67,23 @@ function isOutcome(
   stored: StoredFact,
   localDate: string,
 ): boolean {
-  const canHaveHappened =
-    stored.eventDate === null
-      ? stored.followUpAsked
-      : stored.eventDate <= localDate;
+  if (
+    !fact.isPastEvent ||
+    !isPlanOrConcern(stored) ||
+    !isSameSubject(fact, stored)
+  ) {
+    return false;
+  }
+  const eventDate = stored.eventDate ?? localDate;
+  // "The presentation went well" ends a plan for today. "Made slides for the presentation" does not.
+  const addsOnlyResult = isSubset(
+    getSubjectKeywords(fact),
+    getSubjectKeywords(stored),
+  );
   return (
-    fact.isPastEvent &&
-    isPlanOrConcern(stored) &&
-    canHaveHappened &&
-    isSameSubject(fact, stored)
+    /cancel/i.test(fact.text) ||
+    eventDate < localDate ||
+    (eventDate === localDate && addsOnlyResult)
   );
 }
 
@@ -161,11 +169,13 @@ function mergeFact(
     text: fact.text,
     eventDate: fact.eventDate,
     isPastEvent: fact.isPastEvent,
-    // Rewording a plan or a worry does not repeat its question. A new date does.
+    // Rewording or withdrawing a plan or a worry raises no new question. A new date does.
     followUpAsked:
       isPlanOrConcern(fact) &&
       fact.eventDate === null &&
-      replacedFacts.some(stored => stored.followUpAsked),
+      replacedFacts.some(
+        stored => stored.followUpAsked || isNegated(fact.text),
+      ),
     lookAheadAsked: false,
     indexedAt: updatedAt,
   };

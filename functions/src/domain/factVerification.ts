@@ -6,7 +6,7 @@ import { removeDatePhrases, replaceDatePhrases } from './datePhrases';
 import { findEventDates, resolveDatePhrase, type EventDate } from './eventDate';
 import {
   collectEvidence,
-  findClosestPassage,
+  findClosestPassages,
   findQuotedLines,
   isSupportedByLine,
   mentionsRescheduling,
@@ -35,6 +35,12 @@ const CHANGE =
 const RELATIVE_DATE =
   /^(?:this|next|last) |today|tonight|tomorrow|yesterday| ago$/;
 
+function findSentence(proposal: FactProposal, line: Evidence): string {
+  return (
+    findClosestPassages(proposal, splitSentences(line.text)).at(-1) ?? line.text
+  );
+}
+
 /** The model only chooses among the dates that were said. Without its choice, the last one counts. */
 function selectEventDate(
   proposal: FactProposal,
@@ -55,8 +61,7 @@ function selectEventDate(
   const spokenText = [line.question, ...evidence.map(({ text }) => text)].join(
     ' / ',
   );
-  const sentence =
-    findClosestPassage(proposal, splitSentences(line.text)) ?? line.text;
+  const sentence = findSentence(proposal, line);
   return (
     (proposedDate &&
       findUpcomingDates(spokenText).find(
@@ -108,8 +113,7 @@ function getRelation(
   if (mentionsRescheduling(line.text)) {
     return 'rescheduling';
   }
-  const sentence =
-    findClosestPassage(proposal, splitSentences(line.text)) ?? line.text;
+  const sentence = findSentence(proposal, line);
   return ADDITION.test(sentence) && !CHANGE.test(sentence) ? 'addition' : null;
 }
 

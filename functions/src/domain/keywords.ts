@@ -18,35 +18,15 @@ const STOP_WORDS = createWordSet(`
   say says said tell told talk talked talking think thinks know feel feels feeling
 `);
 
-/** Learners often use the base form where a fact has the past tense. */
+/** Words that a stemmer does not join. Learners often say "buy" where a fact has "bought". */
 const BASE_FORMS = new Map(
-  Object.entries({
-    ate: 'eat',
-    became: 'become',
-    bought: 'buy',
-    broke: 'break',
-    came: 'come',
-    children: 'child',
-    drank: 'drink',
-    favourite: 'favorite',
-    fought: 'fight',
-    found: 'find',
-    gave: 'give',
-    goes: 'go',
-    grew: 'grow',
-    left: 'leave',
-    lost: 'lose',
-    made: 'make',
-    met: 'meet',
-    ran: 'run',
-    saw: 'see',
-    slept: 'sleep',
-    sold: 'sell',
-    took: 'take',
-    went: 'go',
-    won: 'win',
-    wrote: 'write',
-  }),
+  [
+    ...`ate:eat became:become bought:buy broke:break came:come drank:drink fought:fight found:find
+    gave:give goes:go grew:grow left:leave lost:lose made:make met:meet ran:run saw:see slept:sleep
+    sold:sell took:take went:go won:win wrote:write children:child kid:child kids:child mom:mother
+    mum:mother dad:father favourite:favorite two:2 three:3 four:4 five:5 six:6 seven:7 eight:8
+    nine:9 ten:10`.matchAll(/(\w+):(\w+)/g),
+  ].map(([, word, baseForm]) => [word, baseForm]),
 );
 
 const NEGATION =

@@ -30,7 +30,7 @@ const ENDS_BEFORE_VALUE = /(?:\bis|\bnumber|[은는])$/;
 /** Each of these refers back to what was said before it. */
 const RETRACTION = new RegExp(
   [
-    /(?<!\b(?:i|we|they|don't|not|never|won't|can't|always|often|sometimes|usually|i'll|will|(?<!you )to) )\bforget (?:about )?(?:that|this|it|everything|what i|i (?:said|told))\b/,
+    /(?<!\b(?:i|we|they|don't|not|never|won't|can't|always|often|sometimes|usually|i'll|will|(?:i|we) can|(?<!you )to) )\bforget (?:about )?(?:that|this|it|everything|what i|i (?:said|told))\b/,
     /(?<!\b(?:i|we|they|you|really|still) )\b(?:don't|do not) (?:remember|save) (?:that|this|it)\b/,
     /\b(?:that|this)(?:'s| is| was) my (?:\w+ )?(?:password|pin|(?:card|account|resident) number)/,
     /잊어 ?(?:줘|주세요|버려)|기억하지 ?(?:마|말)|못 ?들은 ?걸로/,
@@ -39,7 +39,7 @@ const RETRACTION = new RegExp(
     .join('|'),
 );
 const RETRACTION_KEYWORDS = extractKeywords(
-  'forget remember save wait mind want well 그거 그건 방금 아니 그냥',
+  'forget remember save wait mind want well 그거 그건 방금 아까 지금 제가 내가 말한 한 말은 얘기는 건 거 거는 아니 그냥',
 );
 
 function containsSecretNumber(text: string): boolean {
@@ -156,13 +156,15 @@ export function redactCorrections(
   corrections: CorrectionContent[],
   { lines }: RedactedTranscript,
 ): CorrectionContent[] {
-  const learnerWords = lines
+  const keywordsByLine = lines
     .filter(({ speaker }) => speaker === 'user')
-    .map(({ text }) => ` ${toPlainWords(text)} `)
-    .join('\n');
-  return corrections.filter(
-    ({ original, suggestion, note }) =>
-      learnerWords.includes(` ${toPlainWords(original)} `) &&
-      !containsSecret(`${suggestion} ${note}`),
-  );
+    .map(({ text }) => new Set(extractKeywords(text)));
+  return corrections.filter(({ original, suggestion, note }) => {
+    const keywords = extractKeywords(original);
+    return (
+      keywordsByLine.some(lineKeywords =>
+        keywords.every(keyword => lineKeywords.has(keyword)),
+      ) && !containsSecret(`${suggestion} ${note}`)
+    );
+  });
 }
