@@ -32,12 +32,22 @@ function defineProject(name, baseConfig) {
   };
 }
 
+/** Loads the platform's own files of React Native and of the libraries. */
+function definePhoneProject(platform) {
+  return {
+    ...defineProject('phone', reactNativeProject),
+    haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
+    testMatch: ['**/phone/*.test.ts', `**/phone/${platform}/*.test.ts`],
+  };
+}
+
 module.exports = {
   testTimeout: 60_000,
   projects: [
     defineProject('unit', nodeProject),
     defineProject('app', reactNativeProject),
-    defineProject('phone', reactNativeProject),
+    definePhoneProject('android'),
+    definePhoneProject('ios'),
     defineProject('server', nodeProject),
     defineProject('browser', nodeProject),
     defineProject('release', nodeProject),
