@@ -1,5 +1,6 @@
-import { DocumentReference } from 'firebase-admin/firestore';
+import { DocumentReference, Query } from 'firebase-admin/firestore';
 import { finishAccountDeletions } from '../../functions/src/handlers/deleteAccount';
+import { getFactsCollection } from '../../functions/src/store/paths';
 import { CALLABLE_NAMES, createValidRequests } from '../support/callFunction';
 import { setUpSampleServer } from '../support/sampleServer';
 import { readLearnerDocuments } from '../support/serverHarness';
@@ -41,6 +42,18 @@ test('removes every document and the auth record', async () => {
   expect(await readAccount(server.uid)).toEqual(DELETED_ACCOUNT);
 });
 
+test('removes a collection that is larger than one batch', async () => {
+  const batch = firestore.batch();
+  for (let index = 0; index < 500; index++) {
+    batch.create(getFactsCollection(firestore, server.uid).doc(), { index });
+  }
+  await batch.commit();
+
+  await deleteAccount();
+
+  expect(await readAccount(server.uid)).toEqual(DELETED_ACCOUNT);
+});
+
 test("leaves another learner's account alone", async () => {
   const otherUid = await storeSampleLearner(dependencies);
   const accountBefore = await readAccount(otherUid);
@@ -61,7 +74,8 @@ test('succeeds again after it has finished', async () => {
 test.each([
   ['marking the user', DocumentReference.prototype, 'set'],
   ['listing the collections', DocumentReference.prototype, 'listCollections'],
-  ['deleting the collections', firestore, 'recursiveDelete'],
+  ['listing the documents', Query.prototype, 'get'],
+  ['deleting the documents', firestore, 'batch'],
   ['deleting the auth record', auth, 'deleteUser'],
   ['deleting the user document', DocumentReference.prototype, 'delete'],
 ])(
@@ -76,7 +90,7 @@ test.each([
 );
 
 test('removes the push token in its first step', async () => {
-  await interruptDeletion(firestore, 'recursiveDelete');
+  await interruptDeletion(Query.prototype, 'get');
 
   expect(JSON.stringify(await readAccount(server.uid))).not.toContain(
     'push-token',
@@ -84,7 +98,7 @@ test('removes the push token in its first step', async () => {
 });
 
 test('the hourly job finishes a deletion that the phone never retries', async () => {
-  await interruptDeletion(firestore, 'recursiveDelete');
+  await interruptDeletion(Query.prototype, 'get');
   clock.advanceTime(60 * 60 * 1000);
 
   await finishAccountDeletions(dependencies);
@@ -102,7 +116,7 @@ test('the hourly job leaves an active account alone', async () => {
 });
 
 describe.each([
-  ['during', () => interruptDeletion(firestore, 'recursiveDelete')],
+  ['during', () => interruptDeletion(Query.prototype, 'get')],
   ['after', deleteAccount],
 ])(
   'a call with the old token %s the deletion',

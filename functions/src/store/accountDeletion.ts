@@ -2,6 +2,7 @@ import type { Auth } from 'firebase-admin/auth';
 import { Timestamp, type Firestore } from 'firebase-admin/firestore';
 import type { ServerDependencies } from '../dependencies';
 import { getErrorCode } from '../errorFields';
+import { deleteCollection } from './deleteCollection';
 import { getUserRef, getUsersCollection } from './paths';
 
 /**
@@ -17,9 +18,7 @@ export async function deleteAccount(
     deletionRequestedAt: Timestamp.fromMillis(clock.getEpochMs()),
   });
   const collections = await userRef.listCollections();
-  await Promise.all(
-    collections.map(collection => firestore.recursiveDelete(collection)),
-  );
+  await Promise.all(collections.map(deleteCollection));
   await deleteAuthRecord(auth, uid);
   await userRef.delete();
 }
