@@ -33,6 +33,7 @@ export interface CallHandlers<Result> {
 export class RetryingCall<Result> {
   private attempt: AbortController | null = null;
   private hasRetriedFailure = false;
+  private isLastAttempt = false;
   private cancelTimeout?: CancelTimer;
   private cancelRetry?: CancelTimer;
   private unsubscribe?: Unsubscribe;
@@ -63,6 +64,11 @@ export class RetryingCall<Result> {
     );
   }
 
+  /** Makes no further attempt. The timeout still runs. */
+  disableRetries(): void {
+    this.isLastAttempt = true;
+  }
+
   /** No handler is called afterwards. */
   cancelCall(): void {
     this.cancelAttempt();
@@ -78,6 +84,9 @@ export class RetryingCall<Result> {
 
   private startAttempt(): void {
     this.cancelAttempt();
+    if (this.isLastAttempt) {
+      return;
+    }
     this.attempt = new AbortController();
     const { signal } = this.attempt;
     this.handlers.sendAttempt(signal).then(

@@ -109,7 +109,11 @@ export function createCallableClient(
   functionsUrl: string,
   getIdToken: () => Promise<string>,
 ): CallFunction {
-  return async (name, request, { onMessage, signal } = {}) => {
+  const callFunction: CallFunction = async (
+    name,
+    request,
+    { onMessage, signal } = {},
+  ) => {
     let result: unknown;
     await readEventStream({
       url: `${functionsUrl}/${name}`,
@@ -136,4 +140,11 @@ export function createCallableClient(
     }
     return CALLABLES[name].response.parse(result) as ResponseOf<typeof name>;
   };
+
+  return (name, request, options) =>
+    callFunction(name, request, options).catch((error: unknown) => {
+      throw error instanceof ApiError
+        ? error
+        : new ApiError('internal', `${name} sent an unreadable response`);
+    });
 }

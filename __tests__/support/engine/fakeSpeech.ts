@@ -6,15 +6,14 @@ export const WORD_MS = 256;
 export const NOISE_FLOOR_VALUE = 8;
 const MIN_SPEECH_AMPLITUDE = 200;
 
+const isVoiced = sample => sample ** 2 >= MIN_SPEECH_AMPLITUDE ** 2;
+
 const WORD_VALUES = Array.from({ length: 256 }, (_, code) =>
   mulaw.decodeSample(code),
-).filter(value => Math.abs(value) >= MIN_SPEECH_AMPLITUDE);
+).filter(isVoiced);
 
 export const fakeVadModel = {
-  getSpeechProbability: async frame =>
-    frame.some(sample => Math.abs(sample) >= MIN_SPEECH_AMPLITUDE)
-      ? 0.95
-      : 0.02,
+  getSpeechProbability: async frame => (frame.some(isVoiced) ? 0.95 : 0.02),
   resetState: () => {},
 };
 

@@ -40,8 +40,8 @@ export class Reply {
     readonly line: LineWriter,
   ) {}
 
-  isBuffering(): boolean {
-    return this.state === 'buffering';
+  hasStarted(): boolean {
+    return this.onFinished !== undefined;
   }
 
   /** True once the last clip has played to its end. */

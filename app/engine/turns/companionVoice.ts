@@ -113,10 +113,8 @@ export class CompanionVoice {
     text: string,
     isFinal: boolean,
   ): OverlapDecision {
-    // A segment of ongoing speech may end inside its last word.
-    const words = isFinal ? splitWords(text) : splitWords(text).slice(0, -1);
     const replyText = reply.line.getText();
-    const kind = classifyOverlap(words, replyText);
+    const kind = classifyOverlap(text, replyText, isFinal);
     if (kind === 'echo') {
       this.hasRouteEchoed = true;
       return 'ignored';

@@ -1,5 +1,8 @@
 import { encodeSpeech } from '../../../contract/audio';
-import { getEndOfTurnTimeoutMs } from '../../../contract/endOfTurn';
+import {
+  getEndOfTurnTimeoutMs,
+  isLikelyComplete,
+} from '../../../contract/endOfTurn';
 import type { ErrorReason } from '../../../contract/errors';
 import type { Level } from '../../../contract/primitives';
 import { joinText } from '../../../contract/text';
@@ -45,7 +48,7 @@ export class LearnerTurn {
   private overlap: Overlap | null;
   /** The first half of the line, if this turn continues the previous one. */
   private continuedText = '';
-  private supersededCalls: TurnCall[] = [];
+  private readonly supersededCalls = new Set<TurnCall>();
   private call: TurnCall | null = null;
   private isReplyExpected = false;
   private discardedReplyCount = 0;
@@ -103,8 +106,11 @@ export class LearnerTurn {
       this.closeTurn({ type: 'ignored' });
       return;
     }
-    const leadTimeMs = this.isReplyExpected ? 0 : REPLY_LEAD_TIME_MS;
-    const delayMs = this.getMsUntilReplyDue() - leadTimeMs;
+    const mayRequestEarly =
+      !this.isReplyExpected &&
+      (this.canSpeculate() || !isLikelyComplete(this.getText()));
+    const delayMs =
+      this.getMsUntilReplyDue() - (mayRequestEarly ? REPLY_LEAD_TIME_MS : 0);
     if (delayMs > 0) {
       this.cancelTimer = this.options.clock.startTimer(Math.ceil(delayMs), () =>
         this.advanceTurn(),
@@ -121,31 +127,42 @@ export class LearnerTurn {
   /** Keeps the line as it stands. `onClosed` is not called. */
   cancelTurn(): void {
     this.cancelTimer?.();
-    this.supersededCalls.splice(0).forEach(call => call.cancelCall());
+    this.cancelSupersededCalls([...this.supersededCalls]);
     this.call?.cancelCall();
     this.call = null;
+  }
+
+  private canSpeculate(): boolean {
+    return (
+      !this.overlap && this.discardedReplyCount < MAX_DISCARDED_REPLY_COUNT
+    );
   }
 
   private sendCall(window: UtteranceWindow | null, mode: ReplyMode): void {
     if (this.call) {
       this.call.supersedeCall();
-      this.supersededCalls.push(this.call);
+      this.supersededCalls.add(this.call);
       this.discardedReplyCount += this.isReplyExpected ? 1 : 0;
     }
-    const maySpeculate =
-      !this.overlap && this.discardedReplyCount < MAX_DISCARDED_REPLY_COUNT;
-    const replyMode = mode === 'ifComplete' && !maySpeculate ? 'never' : mode;
+    const replyMode =
+      mode === 'ifComplete' && !this.canSpeculate() ? 'never' : mode;
     const precedingText = window
       ? joinText(this.continuedText, window.precedingText)
       : this.getText();
     const audio = window && encodeSpeech(window.samples);
+    const olderCalls = [...this.supersededCalls];
 
     this.isReplyExpected = replyMode !== 'never';
     this.call = this.options.client.sendSpeech(
       { precedingText, audio, replyMode },
       this.line.id,
       {
-        onTranscript: text => window && this.handleTranscript(window, text),
+        onTranscript: text => {
+          this.cancelSupersededCalls(olderCalls);
+          if (window) {
+            this.handleTranscript(window, text);
+          }
+        },
         onGloss: gloss => this.line.updateLine({ gloss }),
         onClipReceived: () => this.advanceTurn(),
         onCompletedWithoutReply: outcome => this.handleNoReply(outcome),
@@ -191,6 +208,13 @@ export class LearnerTurn {
       this.line.updateLine({ text: '', gloss: undefined });
     }
     this.advanceTurn();
+  }
+
+  private cancelSupersededCalls(calls: TurnCall[]): void {
+    for (const call of calls) {
+      call.cancelCall();
+      this.supersededCalls.delete(call);
+    }
   }
 
   private closeTurn(result: TurnResult): void {

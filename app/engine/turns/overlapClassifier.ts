@@ -40,11 +40,7 @@ function isEcho(words: string[], replyWords: string[]): boolean {
   );
 }
 
-/** Classifies the `words` that the microphone picked up while `replyText` was playing. */
-export function classifyOverlap(
-  words: string[],
-  replyText: string,
-): OverlapKind {
+function classifyWords(words: string[], replyText: string): OverlapKind {
   if (words.length === 0) {
     return 'noise';
   }
@@ -52,4 +48,18 @@ export function classifyOverlap(
     return 'backchannel';
   }
   return isEcho(words, splitWords(replyText)) ? 'echo' : 'interruption';
+}
+
+/** Classifies the `text` that the microphone picked up while `replyText` was playing. */
+export function classifyOverlap(
+  text: string,
+  replyText: string,
+  isFinal: boolean,
+): OverlapKind {
+  const words = splitWords(text);
+  const kind = classifyWords(words, replyText);
+  // A segment of ongoing speech may end inside its last word, so that word decides nothing.
+  return isFinal || kind === 'backchannel'
+    ? kind
+    : classifyWords(words.slice(0, -1), replyText);
 }

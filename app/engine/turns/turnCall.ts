@@ -34,7 +34,7 @@ export class TurnCall {
     this.call = new RetryingCall(ports, {
       sendAttempt: signal => this.sendAttempt(signal),
       // A retry would repeat words that the learner has already heard.
-      canRetry: () => reply.isBuffering() && !this.hasWholeReply,
+      canRetry: () => !reply.hasStarted() && !this.hasWholeReply,
       onSuccess: ({ outcome }) => {
         if (outcome !== 'replied' && !this.isSuperseded) {
           listener.onCompletedWithoutReply(outcome);
@@ -48,6 +48,7 @@ export class TurnCall {
   /** Discards the reply. An outstanding transcript still arrives, so a slow recognizer progresses. */
   supersedeCall(): void {
     this.isSuperseded = true;
+    this.call.disableRetries();
     this.reply.stopPlayback();
     const hasAudio = this.request.kind === 'speech' && this.request.audio;
     if (this.hasTranscript || !hasAudio) {
@@ -115,11 +116,13 @@ export class TurnCall {
   }
 
   private handleFailure(reason: ErrorReason): void {
-    if (this.hasWholeReply || this.isSuperseded) {
+    // The call that superseded this one carries the same audio.
+    const isRedundant = this.isSuperseded && isTransientFailure(reason);
+    if (this.hasWholeReply || isRedundant) {
       return;
     }
     const isRecoverable = reason === 'network' || isTransientFailure(reason);
-    if (isRecoverable && !this.reply.isBuffering()) {
+    if (isRecoverable && this.reply.hasStarted()) {
       this.reply.markLastClip();
     } else {
       this.listener.onFailure(reason);

@@ -1,0 +1,19 @@
+import { classifyOverlap } from '../../../app/engine/turns/overlapClassifier';
+
+const REPLY =
+  'Oh, you went to the office on Sunday? Did you have coffee or green tea?';
+
+test.each([
+  ['', 'noise'],
+  ['Mm-hmm.', 'backchannel'],
+  ['OKAY, yeah', 'backchannel'],
+  ['Oh you went to', 'echo'],
+  ['You want to the office on Sunday.', 'echo'],
+  ['Green tea.', 'interruption'],
+  ['I went to the office on Friday', 'interruption'],
+  ['Yeah, but only briefly', 'interruption'],
+  ['No', 'interruption'],
+  ['잠깐만', 'interruption'],
+])('"%s" is classified as %s', (text, expectedKind) => {
+  expect(classifyOverlap(text, REPLY, true)).toBe(expectedKind);
+});
