@@ -29,7 +29,9 @@ function deleteAccount() {
 }
 
 async function interruptDeletion(target, methodName) {
-  jest.spyOn(target, methodName).mockRejectedValue(new Error('Unavailable'));
+  jest.spyOn(target, methodName).mockImplementation(() => {
+    throw new Error('Unavailable');
+  });
   await expect(deleteAccount()).rejects.toMatchObject({
     details: { reason: 'internal' },
   });

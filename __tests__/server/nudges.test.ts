@@ -128,6 +128,19 @@ test("a session prevents that day's nudge only", async () => {
   expect(await readNudgeDays()).toEqual([2]);
 });
 
+test('a session in a new time zone moves the next nudge to that zone', async () => {
+  await sendNudges(dependencies);
+  await getUserRef(dependencies.firestore, uid).update({
+    timezone: 'Pacific/Auckland',
+  });
+  await startSession();
+  dependencies.clock.setTime('2027-03-02T19:00+13:00');
+
+  await sendNudges(dependencies);
+
+  expect(await readNudgeDays()).toEqual([1, 2]);
+});
+
 test('reads no learner who is not due', async () => {
   await createLearner(dependencies);
   await createLearner(dependencies, {

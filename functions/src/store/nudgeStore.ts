@@ -108,6 +108,8 @@ export function recordSessionStart(
   const isNudgeOpened = nudgeTopic !== null;
   transaction.update(getUserRef(firestore, user.id), {
     lastSessionStartedAt: Timestamp.fromMillis(nowMs),
+    // A session start can change the time zone.
+    nudgeCheckAt: user.notifyEnabled ? Timestamp.fromMillis(nowMs) : null,
     nudgeLanguage: language,
     pendingNudge: null,
     unopenedNudgeCount: isNudgeOpened ? 0 : user.unopenedNudgeCount,
