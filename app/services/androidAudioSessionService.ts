@@ -71,9 +71,12 @@ export class AndroidAudioSession implements AudioSession {
     onEvent: (event: AudioSessionEvent) => void,
   ): Promise<AudioRoute> {
     this.client = { labels, onEvent };
+    const previousDeactivation = this.deactivation;
     this.deactivation = new Promise(resolve => {
       this.resolveDeactivation = resolve;
     });
+    // React Native must finish the previous task first, or that would stop the new service.
+    await previousDeactivation;
     const content = createNotification(labels, { muted: false, paused: false });
     const started = await new Promise<boolean>(resolve => {
       this.onServiceResult = resolve;

@@ -30,9 +30,10 @@ function getRoute(portType: string): AudioRoute {
 
 /** Running capture keeps the app alive. A background task covers each period without capture. */
 export class IosAudioSession implements AudioSession {
+  /** True from an interruption or a reset until the audio is reacquired or released. */
+  isInterrupted = false;
   /** Set from `activate` until `releaseAudio`. */
   private onEvent: ((event: AudioSessionEvent) => void) | null = null;
-  private isInterrupted = false;
   private cancelTimer: CancelTimer | null = null;
 
   constructor(

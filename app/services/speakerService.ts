@@ -1,5 +1,5 @@
-import { Platform } from 'react-native';
 import Sound from 'react-native-sound';
+import type { AudioClip } from '../../contract/audio';
 import type { ClipPlayer, Speaker } from '../engine/ports';
 
 function createClipPlayer(sound: Sound): ClipPlayer {
@@ -40,17 +40,30 @@ function loadSound(uri: string): Promise<ClipPlayer> {
   });
 }
 
-export function createSpeaker(): Speaker {
-  const isAndroid = Platform.OS === 'android';
-  const cueDirectory = isAndroid ? 'asset:/sounds' : Sound.MAIN_BUNDLE;
-  if (isAndroid) {
-    // Selects the voice call stream, and keeps each clip from requesting audio focus.
-    // On iOS the same call would overwrite the audio session's category.
-    Sound.setCategory('Voice', true);
-  }
+function loadClip(clip: AudioClip): Promise<ClipPlayer> {
+  return loadSound(`data:audio/wav;base64,${clip.wavBase64}`);
+}
 
+export function createAndroidSpeaker(): Speaker {
+  // Selects the voice call stream, and keeps each clip from requesting audio focus.
+  Sound.setCategory('Voice', true);
   return {
-    loadClip: clip => loadSound(`data:audio/wav;base64,${clip.wavBase64}`),
-    loadCue: cue => loadSound(`${cueDirectory}/cue_${cue}.wav`),
+    loadClip,
+    loadCue: cue => loadSound(`asset:/sounds/cue_${cue}.wav`),
+  };
+}
+
+export function createIosSpeaker(audioSession: {
+  readonly isInterrupted: boolean;
+}): Speaker {
+  return {
+    loadClip,
+    loadCue: async cue => {
+      // AVAudioPlayer activates the audio session, which would cut off the interrupting app.
+      if (audioSession.isInterrupted) {
+        throw new Error(`Cue "${cue}" cannot load during an interruption`);
+      }
+      return loadSound(`${Sound.MAIN_BUNDLE}/cue_${cue}.wav`);
+    },
   };
 }
