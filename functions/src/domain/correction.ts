@@ -1,8 +1,7 @@
 /** The model proposes a correction, and these rules decide whether the learner sees it. */
-import { isFiller } from '../../../contract/endOfTurnWords';
 import { containsHangul } from '../../../contract/language';
 import type { CorrectionContent } from '../../../contract/session';
-import { splitWords } from '../../../contract/text';
+import { splitFluentWords } from './fluentWords';
 
 /** Fewer English words than this are a fragment. */
 const MIN_SENTENCE_WORD_COUNT = 3;
@@ -32,9 +31,7 @@ function expandContractions(text: string): string {
 
 /** Drops what is never a mistake: case, punctuation, fillers, stutters and contractions. */
 function splitSpokenWords(text: string): string[] {
-  return splitWords(expandContractions(text).replaceAll('-', ' '))
-    .filter(word => !isFiller(word))
-    .filter((word, index, words) => word !== words[index - 1]);
+  return splitFluentWords(expandContractions(text));
 }
 
 function toSecondPerson(word: string): string {

@@ -1,12 +1,13 @@
 /** Detects the requests that change a session from the learner's words alone, never from the model. */
-import { normalizeText, splitWords } from '../../../contract/text';
+import { normalizeText } from '../../../contract/text';
+import { splitFluentWords } from './fluentWords';
 import { mentionsSelfHarm } from './selfHarm';
 
 export type LearnerIntent = 'selfHarm' | 'goodbye' | 'slower' | 'repeat';
 
 /** Words that may surround a request without changing it. */
 const COURTESY =
-  "ok|okay|alright|all right|well|so|and|but|then|anyway|now|oh|ah|um|uh|hmm|hey|yes|yeah|no|please|(i'm )?sorry|thanks|thank you( so much| very much)?|you too|doran|my friend|for (now|today)|네|응|음|어|아|그럼|이제|좀|조금|조금만|더|고마워요?|감사합니다|죄송한데|도란아?|오케이|땡큐|플리즈";
+  "ok|okay|alright|all right|well|so|and|but|then|anyway|now|oh|huh|hey|yes|yeah|no|please|(i'm )?sorry|thanks|thank you( so much| very much)?|you too|doran|my friend|for (now|today)|네|예|응|그럼|이제|좀|조금|조금만|더|고마워요?|감사합니다|죄송한데|도란아?|오케이|땡큐|플리즈";
 const REQUEST_PREFIX = '((can|could|would|will) you (please )?)?';
 const KOREAN_REQUEST_SUFFIX =
   '( 좀)?( ?(말|말씀|얘기)?해 ?(요|줘요?|주세요|줄래요?|주실래요|주시겠어요)?|요)?';
@@ -40,12 +41,12 @@ const SLOWER_PHRASES = [
 ];
 
 const REPEAT_PHRASES = [
-  'pardon( me)?|excuse me|what|huh|(come |once )?again|one more time|once more',
+  'pardon( me)?|excuse me|what|(come |once )?again|one more time|once more',
   `${REQUEST_PREFIX}(say( it| that)? (again|one more time)|repeat( it| that)?)`,
   'what (did you say|do you mean|does (it|that) mean|was that)',
   "i (don't|didn't|can't|couldn't|do not|did not) (understand|catch|hear|get)( it| that| you)?",
   `((다시|한 ?번) ?)+( ?더)?${KOREAN_REQUEST_SUFFIX}`,
-  '(그게 )?무슨 ?(뜻|말)(이에요|이야|인가요|이죠)',
+  '무슨 ?(뜻|말)(이에요|이야|인가요|이죠)',
   '뭐라고요?|못 알아들었어요?',
 ];
 
@@ -60,13 +61,13 @@ function compileClausePattern(phrases: string[]): RegExp {
 const GOODBYE_CLAUSE = compileClausePattern(GOODBYE_PHRASES);
 const SLOWER_CLAUSE = compileClausePattern(SLOWER_PHRASES);
 const REPEAT_CLAUSE = compileClausePattern(REPEAT_PHRASES);
-const COURTESY_CLAUSE = compileClausePattern([COURTESY]);
+const COURTESY_CLAUSE = new RegExp(`^(${COURTESY})( (${COURTESY}))*$`);
 /** Bounds the backtracking of the patterns above. No request is longer. */
 const MAX_REQUEST_WORD_COUNT = 14;
 
 /** These two apply to the whole turn. After "Yes," the same words answer a question. */
 const BARE_GOODBYE = /^((sorry|ok|okay|anyway|oh)\W+)+i (have|need) to go\W*$/i;
-const BARE_REPEAT_REQUEST = /^(sorry\W*|i['’]m sorry\?|[네예응]\?)$/i;
+const BARE_REPEAT_REQUEST = /^(sorry\W*|(i['’]m sorry|huh|[네예응뭐])\?)$/i;
 const RESUMPTION = /\b(wait|actually|by the way|one more|question)\b|잠깐|\?/i;
 const REPORTED_SPEECH =
   /["“][^"“”]*["”]|\b(said|says|told \w+|shouted|asked|(i|we|they|to|do you) say)\b[^.!?]*/gi;
@@ -76,7 +77,7 @@ function splitOwnClauses(text: string): string[] {
   return text
     .replace(REPORTED_SPEECH, ' said ')
     .split(/[.,!?;…]/)
-    .map(clause => splitWords(clause.replaceAll('-', ' ')).join(' '))
+    .map(clause => splitFluentWords(clause).join(' '))
     .filter(Boolean);
 }
 
@@ -87,7 +88,7 @@ function matchesClause(pattern: RegExp, clause: string): boolean {
 }
 
 function isGoodbye(text: string, clauses: string[]): boolean {
-  const saysBye = clauses.some(clause => /^(good ?|bye )?bye$/.test(clause));
+  const saysBye = clauses.some(clause => /^(good ?)?bye$/.test(clause));
   return (
     matchesClause(GOODBYE_CLAUSE, clauses.at(-1) ?? '') ||
     BARE_GOODBYE.test(text) ||
@@ -96,6 +97,9 @@ function isGoodbye(text: string, clauses: string[]): boolean {
 }
 
 function isRepeatRequest(text: string, clauses: string[]): boolean {
+  if (/\bpardon( me)?$/.test(clauses.at(-1) ?? '')) {
+    return true;
+  }
   return clauses.length > 0
     ? clauses.every(clause => matchesClause(REPEAT_CLAUSE, clause))
     : BARE_REPEAT_REQUEST.test(text);

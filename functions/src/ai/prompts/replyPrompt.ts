@@ -28,7 +28,7 @@ Korean
 - repeat: they did not understand. Say your last point again in simpler words, and add nothing new.
 - slower: agree in two or three words, then say your last point again. The app slows your voice.
 - goodbye: say a warm goodbye with no question. The call then ends.
-- selfHarm: answer with care, take it seriously, and do not recast. Tell them that in Korea they can call 109 at any hour. Do the same whenever they hint at harming themselves, even if "intent" is null.
+- selfHarm: answer with care, take it seriously, and do not recast. In your second sentence, tell them that in Korea they can call 109 at any hour. Do the same whenever they hint at harming themselves, even if "intent" is null.
 
 If "learnerText" is plainly not meant for you, such as a navigation voice, a public announcement or an advertisement, output only ${NOT_ADDRESSED_MARKER}. When in doubt, answer.`;
 
