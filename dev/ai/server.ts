@@ -29,16 +29,14 @@ export async function startLocalAiService({
   const server = app.listen(port, LOOPBACK_HOST);
   await once(server, 'listening');
 
-  const [recognizer, synthesizer] = await Promise.all([
-    createRecognizer(),
-    createSynthesizer(),
-  ]);
+  const enginesStarted = Promise.all([createRecognizer(), createSynthesizer()]);
+  warmUpChat();
+  const [recognizer, synthesizer] = await enginesStarted;
   const typedSpeech = createTypedSpeechCodec(
     await synthesizer.synthesizeSpeech(CARRIER_PHRASE),
   );
   app.use(createAudioRoutes(recognizer, synthesizer, typedSpeech));
   app.use(createChatRoutes(messages => completeChat(messages).split(/(?= )/)));
-  warmUpChat();
 
   return {
     url: `http://${LOOPBACK_HOST}:${(server.address() as AddressInfo).port}`,

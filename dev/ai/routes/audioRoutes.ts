@@ -27,7 +27,7 @@ export async function readUploadedSpeech(
   const form = await new Response(request.body, { headers })
     .formData()
     .catch(() => null);
-  const file = form?.get('file');
+  const [file] = form?.getAll('file') ?? [];
   const audio =
     file instanceof Blob
       ? decodeWav(Buffer.from(await file.arrayBuffer()))

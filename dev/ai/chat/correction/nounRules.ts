@@ -1,5 +1,4 @@
-import nlp from 'compromise';
-import { addIndefiniteArticle } from '../english/grammar';
+import { addIndefiniteArticle, pluralizeNoun } from '../english/grammar';
 import {
   COUNT_NOUN,
   createAlternation,
@@ -31,7 +30,7 @@ function pluralizeLastWord(
   prefix: string,
   noun: string,
 ): string {
-  return `${prefix} ${nlp(noun).tag('Singular').nouns().toPlural().text()}`;
+  return `${prefix} ${pluralizeNoun(noun)}`;
 }
 
 export const NOUN_RULES: CorrectionRule[] = [

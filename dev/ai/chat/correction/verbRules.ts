@@ -149,6 +149,10 @@ export const VERB_RULES: CorrectionRule[] = [
         (_, first, verb) => `${first} ${conjugateVerb(verb).Gerund}`,
       ],
       [
+        '(?<=^my hobby is )(?:go|listen|read|watch|play|sing|cook|take|ride)',
+        verb => conjugateVerb(verb).Gerund,
+      ],
+      [
         '(?<=look(?:ing)? )forward to (go|meet|see|eat|visit)',
         (_, verb) => `forward to ${conjugateVerb(verb).Gerund}`,
       ],

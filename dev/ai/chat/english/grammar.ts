@@ -41,7 +41,15 @@ export function conjugateVerb(
   verb: string,
   form: keyof VerbForms = 'Infinitive',
 ): VerbForms {
-  return nlp(verb.toLowerCase()).tag(form).verbs().conjugate()[0] as VerbForms;
+  const word = nlp(verb.toLowerCase());
+  word.tag(form);
+  return word.verbs().conjugate()[0] as VerbForms;
+}
+
+export function pluralizeNoun(noun: string): string {
+  const word = nlp(noun);
+  word.tag('Singular');
+  return word.nouns().toPlural().text();
 }
 
 export function expandContractions(text: string): string {

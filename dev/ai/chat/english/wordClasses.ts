@@ -26,7 +26,8 @@ export const JOB = createAlternation(`
   student, teacher, nurse, doctor, engineer, developer, programmer, designer, worker, accountant,
   lawyer, marketer, researcher, writer, artist, salesman, salesperson, pharmacist, dentist, chef,
   driver, banker, consultant, analyst, architect, officer, civil servant, freelancer, housewife,
-  barista, professor, musician, pilot, firefighter, librarian, scientist, (?:project|product|sales) manager`);
+  barista, professor, musician, pilot, firefighter, librarian, scientist, cashier, editor,
+  journalist, translator, photographer, therapist, mechanic, secretary, (?:project|product|sales) manager`);
 
 /** Events that can be planned and then asked about. */
 export const EVENT = createAlternation(`

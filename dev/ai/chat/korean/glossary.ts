@@ -52,7 +52,7 @@ export const PREDICATE_STEMS = parseEntries(`
   부끄|창피=embarrassed, 무서|무섭=scary, 귀찮=a hassle, 귀여|귀엽=cute, 예쁘|예뻐|예뻤=pretty,
   맛있=delicious, 매워|매운|맵|매웠=spicy, 어려|어렵=difficult, 쉬워|쉬운|쉽=easy,
   비싸|비쌌|비싼=expensive, 추워|춥|추웠|추운=cold, 더워|덥|더웠|더운=hot, 
-  싫어=don't like, 좋=good, 괜찮=fine, 
+  싫어=don't like, 좋=good, 괜찮=fine, 대박=awesome, 
   쉬었=rested, 잤=slept, 안녕하세요=hello, 반가|반갑=nice to meet you,
   감사합|감사해|고마워|고맙=thank you, 미안|죄송=sorry, 몰라|모르겠=I don't know`);
 

@@ -36,9 +36,9 @@ const SUBJECT = `(?:(?:${TIME}|then),? )?(?:I|we|he|she|it|they|(?:my|the) \\w+ 
 const SENTENCE_BOUNDARY = /(?<=[.!?])(?<!\b(?:Mrs?|Ms|Dr|[ap]\.m)\.|\.\.)\s/;
 const CLAUSE_BOUNDARY = new RegExp(
   [
-    `,? (?:but|because) (?=${SUBJECT}|my )`,
+    `,? (?:but|because) (?=${SUBJECT}|my |${QUESTION_START})`,
     // "My wife and I" is one subject.
-    `(?<!^(?:${TIME},? )?(?:my )?\\w+(?= and)),? (?:and|so) (?=${SUBJECT})`,
+    `(?<!^(?:${TIME},? )?(?:my )?\\w+(?= and)),? (?:and|so) (?=${SUBJECT}|${QUESTION_START})`,
     `(?<!(?:^|, )${TIME}|^(?:if|when) [^,]*|\\b(?:I|${FILLER})), (?=${SUBJECT}|${QUESTION_START})`,
     ' (?=(?:and|how about|what about) you$)',
   ].join('|'),

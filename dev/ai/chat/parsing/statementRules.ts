@@ -164,7 +164,7 @@ export const STATEMENT_RULES = [
   ),
   defineRule(
     'plan',
-    `${INTENTION} (?!not |never |be |try$|think|see$|tell |say |go (?:home|to)\\b|sleep|rest)(.+)`,
+    `${INTENTION} (?!not |never |be |have to |try$|think|see$|tell |say |go (?:home|to)\\b|sleep|rest)(.+)`,
     'Is going to $1',
   ),
   defineRule(

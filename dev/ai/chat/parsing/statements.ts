@@ -32,7 +32,7 @@ const MAX_DETAIL_WORD_COUNT = 9;
 const PAST_TIME_PATTERN = compileWordPattern(PAST_TIME);
 /** A detail with one of these refers to something outside its clause. */
 const REFERENCE_PATTERN = compileWordList(
-  'I, you, your, it, him, them, there, this, that, these, those, what, how, so, both, one$, her$',
+  'I, you, your, it, him, his, them, their, there, this, that, these, those, what, how, so, both, one$, her$',
 );
 const LEADING_ADVERBIAL =
   /^(?:(?:I think|maybe|now|these days|recently|usually|also|sometimes),? )+/i;
@@ -41,9 +41,9 @@ const INNER_ADVERB = new RegExp(
   'gi',
 );
 const TRAILING_ADVERBIAL =
-  /(?: (?:very much|so much|a lot|too|now|these days|any ?more|(?:the )?(?:most|best)|as well|soon|again))+$/i;
+  /(?: (?:very much|so much|a ?lot|at all|anyway|though|too|now|these days|(?:any ?)?more|(?:the )?(?:most|best)|as well|soon|again))+$/i;
 const SUBORDINATE_CLAUSE =
-  /(?:,| (?:that|which|who|when|where|while|if|but|though|and (?:am|have|like|love|work|live)))\s.*/i;
+  /(?:,| (?:that|which|who|when|where|while|if|but|though|especially|so(?= \S+ \S)|and (?:am|have|like|love|work|live)))\s.*/i;
 
 /** Keeps the learner's capitals, which `findDatePhrases` drops. */
 function findDatePhrase(text: string): string | null {

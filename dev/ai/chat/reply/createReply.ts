@@ -72,7 +72,7 @@ function replyToClauses(
     replyToExchange(text, conversation.lastCompanionText) ??
     replyToSetPhrase(text) ??
     replyToNounAnswer(text, conversation.lastCompanionText) ??
-    replyToRemark(text, echoes)
+    replyToRemark(text, clauses.length === 1 ? echoes : [])
   );
 }
 

@@ -10,7 +10,7 @@ const PROFILE_QUESTIONS = [
   'What do you like to do for fun?',
   'What are your plans this week?',
 ];
-export const TRANSITIONS = ['So,', 'By the way,', 'Tell me,', "I'm curious,"];
+export const TRANSITIONS = ['So,', 'By the way,', 'Anyway,', "I'm curious,"];
 
 /** Pairs a question with the facts that already answer it. */
 const ANSWERING_FACTS: [questionPattern: RegExp, factPattern: RegExp][] = [

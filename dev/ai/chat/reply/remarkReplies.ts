@@ -1,5 +1,6 @@
 /** Replies to lines that state no fact: feelings, stories and other remarks. */
 import nlp from 'compromise';
+import { removeDatePhrases } from '../../../../functions/src/domain/datePhrases';
 import { detectSentiment, type Sentiment } from '../english/sentiment';
 import { compileWordPattern, INTENSIFIER } from '../english/wordClasses';
 import {
@@ -91,6 +92,7 @@ const REPLIES_BY_SENTIMENT: Record<Sentiment, ReplyCandidates> = {
 
 /** Questions about something that the learner did, by its verb. */
 const STORY_RULES: ReplyRule[] = [
+  [/\b(doctor|dentist|hospital)\b/, [], ['Is everything okay now?']],
   [
     /\b(ate|drank|cooked|ordered|had .*(breakfast|lunch|dinner))\b/,
     ['That sounds tasty!'],
@@ -110,6 +112,19 @@ const STORY_RULES: ReplyRule[] = [
   [/./, [], ['What happened next?', 'What did you do after that?']],
 ];
 
+/** A remark of any other form may hold a mistake that no rule knows, so it is not said back. */
+const WELL_FORMED_TEMPLATES = [
+  '(#Verb && !go && !went) (a|an|the|my) #Adjective? #Noun+',
+  '(go|went|walked|drove) to (a|the|my) #Adjective? #Noun+',
+  '(go|went) to #ProperNoun+',
+  '(go|went) #Gerund',
+  '(eat|ate|drink|drank|cook|cooked|play|played|study|studied) #Noun',
+].flatMap(predicate =>
+  ['', ' with my #Noun', ' for (breakfast|lunch|dinner)'].map(
+    adjunct => `^(i|we) #Adverb? ${predicate}${adjunct}$`,
+  ),
+);
+
 /** `echoes` say `text` back. It is empty when that is not safe. */
 export function replyToRemark(text: string, echoes: string[]): ReplyCandidates {
   const sentiment = detectSentiment(text);
@@ -117,22 +132,22 @@ export function replyToRemark(text: string, echoes: string[]): ReplyCandidates {
   if (feelingReply || sentiment !== 'neutral') {
     return feelingReply ?? REPLIES_BY_SENTIMENT[sentiment];
   }
-  const sentence = nlp(text);
+  const sentence = nlp(removeDatePhrases(text).replace(/^, /, ''));
   const isStory =
     sentence.has('(i|we) #Adverb? #PastTense') &&
     !sentence.has('(#Negative|was|were|thought)');
   const storyReply = isStory ? findReply(STORY_RULES, text) : null;
-  const isAboutLearner =
-    sentence.has('^#Date+? (i|we) #Adverb? #Verb+ .') &&
-    !sentence.has('(it|that|think|so)');
+  const isWellFormed = WELL_FORMED_TEMPLATES.some(template =>
+    sentence.has(template),
+  );
   return {
     reactions: [
-      ...(isAboutLearner ? echoes : []),
+      ...(isWellFormed ? echoes : []),
       ...(storyReply?.reactions ?? []),
       ...REPLIES_BY_SENTIMENT.neutral.reactions,
     ],
     questions:
       storyReply?.questions ??
-      (isAboutLearner ? ['Can you tell me more?'] : []),
+      (sentence.has('(i|we|my) .* #Verb') ? ['Can you tell me more?'] : []),
   };
 }
