@@ -4,6 +4,7 @@ import express from 'express';
 import { completeChat, warmUpChat } from './chat/completeChat';
 import { createAudioRoutes } from './routes/audioRoutes';
 import { createChatRoutes } from './routes/chatRoutes';
+import { handleBodyError } from './routes/errors';
 import { createRecognizer } from './speech/recognizer';
 import { createSynthesizer } from './speech/synthesizer';
 import { CARRIER_PHRASE, createTypedSpeechCodec } from './speech/typedSpeech';
@@ -37,6 +38,7 @@ export async function startLocalAiService({
   );
   app.use(createAudioRoutes(recognizer, synthesizer, typedSpeech));
   app.use(createChatRoutes(messages => completeChat(messages).split(/(?= )/)));
+  app.use(handleBodyError);
 
   return {
     url: `http://${LOOPBACK_HOST}:${(server.address() as AddressInfo).port}`,

@@ -94,6 +94,12 @@ describe('facts', () => {
     expect(requestSummary(learnerText).facts).toEqual([]);
   });
 
+  test('proposes no like for an answer that is a frequency', () => {
+    expect(
+      extractFacts('Three times a week.', 'What sport do you like best?'),
+    ).toEqual([]);
+  });
+
   test.each([
     ['I quit the bank.', 0],
     ['The trip was canceled.', 1],

@@ -217,3 +217,8 @@ test.each([
     expect((await response.json()).error.message).toContain(expectedCause);
   },
 );
+
+test('answers a body that is not a JSON object in the error format of the protocol', async () => {
+  const response = await postJson('/v1/chat/completions', 'plain text');
+  expect((await response.json()).error.type).toBe('invalid_request_error');
+});

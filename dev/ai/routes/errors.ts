@@ -1,9 +1,25 @@
-import type { Request, RequestHandler, Response } from 'express';
+import type {
+  ErrorRequestHandler,
+  Request,
+  RequestHandler,
+  Response,
+} from 'express';
 import { z } from 'zod';
 
 export class InvalidRequestError extends Error {}
 
-/** Answers a failure in the protocol's error format. Nothing is logged: it could quote the learner. */
+/** Uses the protocol's error format. Nothing is logged, because an error may quote the learner. */
+function sendError(response: Response, error: unknown): void {
+  const isSchemaError = error instanceof z.ZodError;
+  const isInvalid = isSchemaError || error instanceof InvalidRequestError;
+  response.status(isInvalid ? 400 : 500).json({
+    error: {
+      type: isInvalid ? 'invalid_request_error' : 'server_error',
+      message: isSchemaError ? z.prettifyError(error) : String(error),
+    },
+  });
+}
+
 export function handleErrors(
   handleRequest: (request: Request, response: Response) => void | Promise<void>,
 ): RequestHandler {
@@ -11,14 +27,15 @@ export function handleErrors(
     try {
       await handleRequest(request, response);
     } catch (error) {
-      const isSchemaError = error instanceof z.ZodError;
-      const isInvalid = isSchemaError || error instanceof InvalidRequestError;
-      response.status(isInvalid ? 400 : 500).json({
-        error: {
-          type: isInvalid ? 'invalid_request_error' : 'server_error',
-          message: isSchemaError ? z.prettifyError(error) : String(error),
-        },
-      });
+      sendError(response, error);
     }
   };
 }
+
+/** Replaces Express's default handler, which logs an excerpt of a malformed body. */
+export const handleBodyError: ErrorRequestHandler = (
+  error: Error,
+  _request,
+  response,
+  _next,
+) => sendError(response, new InvalidRequestError(error.message));

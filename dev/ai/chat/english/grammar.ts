@@ -97,6 +97,6 @@ export function isNounPhrase(text: string): boolean {
     phrase.wordCount() <= 5 &&
     phrase.has('(#Noun|#Gerund)$') &&
     !phrase.has('(#Pronoun|#QuestionWord|#Negative|#Expression|nothing)$') &&
-    !phrase.not('#Gerund').has('(#Verb|i|you|your|we|he|she|they|it)')
+    !phrase.not('#Gerund').has('(#Verb|i|you|your|we|he|she|they|it|that|this)')
   );
 }

@@ -40,12 +40,13 @@ export const NOUNS = parseEntries(`
   감기=a cold, 몸살=body aches, 두통=a headache, 약=medicine, 건강=health, 건강검진=a checkup,
   스트레스=stress, 고민=a worry, 실수=a mistake, 돈=money, 날씨=the weather, 비=rain,
   우산=an umbrella, 장마=the rainy season, 미세먼지=fine dust, 주말=the weekend, 명절=a holiday,
+  테스트=a test, 예약=an appointment, 워크숍=a workshop, 연설=a speech, 데이트=a date,
   눈치=reading the room, 서울=Seoul, 부산=Busan, 제주|제주도=Jeju, 한국=Korea, 일본=Japan`);
 
 /** Stems of intransitive verbs, adjectives and set phrases. Any ending may follow. */
 export const PREDICATE_STEMS = parseEntries(`
   피곤=tired, 힘들|힘든|힘드=tough, 졸려|졸리|졸렸=sleepy, 배고프|배고파|배고팠=hungry,
-  배불러|배부르=full, 바쁘|바빠|바빴|바쁜=busy, 아프|아파요|아파서|아팠=sick, 행복=happy,
+  배불러|배부르=full, 바쁘|바빠|바빴|바쁜=busy, 아프다|아프고|아픈|아파요|아파서|아팠=sick, 행복=happy,
   기쁘|기뻐|기뻤=glad, 슬프|슬퍼|슬펐=sad, 화나|화났=angry, 짜증=annoyed, 답답=frustrated,
   걱정=worried, 긴장|떨려=nervous, 불안=anxious, 우울=depressed, 외로|외롭=lonely, 심심=bored,
   지루|재미없=boring, 재미있|재밌=fun, 설레|신나|신났=excited, 뿌듯=proud, 서운|섭섭=hurt,

@@ -20,7 +20,7 @@ const VERB_FINAL_PATTERN = new RegExp(
   `^(?:I )?((?:today |yesterday |tomorrow )?)(.+) (${[...TRANSITIVE_STEMS.values()].join('|')})$`,
 );
 
-export interface KoreanWord {
+interface KoreanWord {
   korean: string;
   /** Null if the glossary lacks the word. */
   english: string | null;

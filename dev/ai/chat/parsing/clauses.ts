@@ -30,6 +30,7 @@ const FILLER = '(?:u+[hm]+|erm?|a+h|h?m{2,}|hm|음+|어+|그)';
 const AUXILIARY =
   '(?:am|is|are|was|were|do|does|did|can|could|will|would|should|have)';
 const QUESTION_WORD = '(?:what|where|when|who|why|how|which)';
+/** "What kind of food do" or "do you", but not "when I was". */
 const QUESTION_START = `(?:${QUESTION_WORD}(?:'s| about|(?: (?!I |we |you |it |s?he |they |my |the )\\w+){0,3} ${AUXILIARY})|${AUXILIARY}(?: not)? (?:you|I)|(?:is|was) (?:it|there|that)|tell me|and you$)\\b`;
 const SUBJECT = `(?:(?:${TIME}|then),? )?(?:I|we|he|she|it|they|(?:my|the) \\w+ (?:\\w+s|\\w+ed|went))\\b`;
 
@@ -39,11 +40,13 @@ const CLAUSE_BOUNDARY = new RegExp(
     `,? (?:but|because) (?=${SUBJECT}|my |${QUESTION_START})`,
     // "My wife and I" is one subject.
     `(?<!^(?:${TIME},? )?(?:my )?\\w+(?= and)),? (?:and|so) (?=${SUBJECT}|${QUESTION_START})`,
+    // A comma, except after a time, a condition or a hesitation.
     `(?<!(?:^|, )${TIME}|^(?:if|when) [^,]*|\\b(?:I|${FILLER})), (?=${SUBJECT}|${QUESTION_START})`,
     ' (?=(?:and|how about|what about) you$)',
   ].join('|'),
   'i',
 );
+/** The fillers and discourse markers before a clause: "Um, well, so". */
 const LEAD_IN = new RegExp(
   `^(?:(?:${FILLER}|oh|well|and(?! you\\W*$)|but|so(?![ -]so)|because|then|actually|anyway|by the way|you know,|(?:yes|yeah|no|ok|okay|hi|hello|hey|doran|sorry|thanks)(?=,| (?:I|my|it|we|doran)\\b| ${QUESTION_START}))[,.… ]+)+(?=\\S)`,
   'i',
@@ -55,6 +58,7 @@ const QUESTION_CUE_PATTERN = new RegExp(
   'i',
 );
 
+/** Drops fillers, stutters and emoji, and restores the apostrophes and capitals of casual typing. */
 function removeDisfluencies(clause: string): string {
   const text = (/[a-z]|^\S+$/.test(clause) ? clause : clause.toLowerCase())
     .replace(/’/g, "'")

@@ -1,4 +1,5 @@
 /** Reads a learner's line as the answer to the companion's last question. */
+import nlp from 'compromise';
 import { containsHangul } from '../../../../contract/language';
 import {
   addIndefiniteArticle,
@@ -46,9 +47,10 @@ function expandNoun(noun: string, question: string): string | null {
   if (/for work\?$/.test(question) && JOB_PATTERN.test(noun)) {
     return `I work as ${addIndefiniteArticle(decapitalizeText(noun))}`;
   }
-  return PREFERENCE_QUESTION_PATTERN.test(question)
-    ? `I like ${decapitalizeText(noun)}`
-    : null;
+  const isPreference =
+    PREFERENCE_QUESTION_PATTERN.test(question) &&
+    !nlp(noun).has('(#Value|#Duration|about|very)');
+  return isPreference ? `I like ${decapitalizeText(noun)}` : null;
 }
 
 function expandAnswer(answer: string, question: string): string {

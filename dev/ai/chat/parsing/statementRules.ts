@@ -24,7 +24,7 @@ export type StatementKind =
   | 'household'
   | 'habit';
 
-export interface StatementRule {
+interface StatementRule {
   kind: StatementKind;
   /** Matches a whole clause without its date. The first group is the statement's detail. */
   pattern: RegExp;
@@ -151,6 +151,11 @@ export const STATEMENT_RULES = [
     'plan',
     `(?:${PROGRESSIVE} (?:preparing|studying|practicing|working on)|I (?:have to |need to )?prepare)(?: for)? (${EVENT_PHRASE})`,
     'Is preparing for $1',
+  ),
+  defineRule(
+    'plan',
+    `${PROGRESSIVE} (?:planning|having) (${EVENT_PHRASE})`,
+    'Has $1',
   ),
   defineRule(
     'plan',

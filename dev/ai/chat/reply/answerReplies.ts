@@ -34,6 +34,11 @@ const EXCHANGE_RULES: ReplyRule[] = [
     ['What would help a little?'],
   ],
   [
+    /how do you feel about it\?\n(?:not (?!bad)|bad|terrible)/i,
+    ["It's okay to feel that way."],
+    ['What worries you most?'],
+  ],
+  [
     /when is it\?\n(?!no|I do not know)/i,
     ["Okay, I'll remember that!"],
     ['How do you feel about it?'],

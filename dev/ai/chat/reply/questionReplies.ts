@@ -11,6 +11,11 @@ import { answerRecallQuestion } from './recall';
 const RETURN_QUESTIONS = ['How about you?', 'What about you?'];
 
 const ANSWER_RULES: ReplyRule[] = [
+  [
+    /\bdo you think I (?:can|will)\b/i,
+    ['I believe in you!'],
+    ['What would help you feel sure?'],
+  ],
   [/^why(?: not| do you ask)?$/i, ["I'm just curious about you!"]],
   [
     /\b(?:can|shall) we talk about\b/i,

@@ -1,10 +1,11 @@
 /** Answers questions about the learner from the facts and from the session so far. */
 import nlp from 'compromise';
+import { EVENT } from '../english/wordClasses';
 import { describeFact } from '../factPhrases';
 
 import type { Conversation } from './conversation';
 
-const MAX_RECALLED_FACT_COUNT = 3;
+const MAX_RECALLED_FACT_COUNT = 4;
 /** Leaves room for a question within the server's limit for a beginner. */
 const MAX_RECALLED_WORD_COUNT = 24;
 
@@ -16,10 +17,13 @@ const GENERAL_QUESTION_PATTERN =
 const FACT_PATTERNS: [questionPattern: RegExp, factPattern: RegExp][] = [
   [/\bmy name\b/i, /^Name is/],
   [/\b(?:work|job|company|do I do)\b/i, /^Works/],
-  [/\b(?:I live|I from|my home)/i, /^(?:Lives|Is from)/],
+  [
+    /\b(?:plans?|going to|schedule)\b/i,
+    new RegExp(`^Is \\w+ing |^Has (?:to |.*${EVENT})`),
+  ],
   [/\b(?:I like|I love|my favorite|my hobby)\b/i, /^Likes/],
+  [/\b(?:I live|I from|my home)/i, /^(?:Lives|Is from)/],
   [/\bworr/i, /^Is worried/],
-  [/\b(?:plans?|going to|schedule)\b/i, /^Is \w+ing |^Has .* (?:on|in) /],
 ];
 
 function selectFactTexts(question: string, factTexts: string[]): string[] {
@@ -29,7 +33,7 @@ function selectFactTexts(question: string, factTexts: string[]): string[] {
     return factTexts.filter(text => factPattern.test(text));
   }
   if (GENERAL_QUESTION_PATTERN.test(question)) {
-    // One fact of each kind comes first, so that the answer is not three likes.
+    // One fact of each kind comes first, so that the answer is not all likes.
     const variedTexts = FACT_PATTERNS.flatMap(
       ([, pattern]) => factTexts.find(text => pattern.test(text)) ?? [],
     );

@@ -120,9 +120,11 @@ const WELL_FORMED_TEMPLATES = [
   '(go|went) #Gerund',
   '(eat|ate|drink|drank|cook|cooked|play|played|study|studied) #Noun',
 ].flatMap(predicate =>
-  ['', ' with my #Noun', ' for (breakfast|lunch|dinner)'].map(
-    adjunct => `^(i|we) #Adverb? ${predicate}${adjunct}$`,
-  ),
+  [
+    '',
+    ' with my #Noun',
+    ' (for|after|before) (breakfast|lunch|dinner|work)',
+  ].map(adjunct => `^(i|we) #Adverb? ${predicate}${adjunct}$`),
 );
 
 /** `echoes` say `text` back. It is empty when that is not safe. */
