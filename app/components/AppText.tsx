@@ -1,6 +1,7 @@
 import type { FC } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import {
+  COMPACT_FONT_SCALE,
   FONT_FAMILIES,
   MAX_FONT_SCALE,
   usePalette,
@@ -29,7 +30,7 @@ const AppText: FC<AppTextProps> = ({
   return (
     <Text
       lineBreakStrategyIOS="hangul-word"
-      maxFontSizeMultiplier={isLarge ? 1.5 : MAX_FONT_SCALE}
+      maxFontSizeMultiplier={isLarge ? COMPACT_FONT_SCALE : MAX_FONT_SCALE}
       {...textProps}
       style={[
         variants[variant],

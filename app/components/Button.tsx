@@ -5,15 +5,19 @@ import AppText from './AppText';
 import Icon, { type IconName } from './Icon';
 import Touchable from './Touchable';
 
-type ButtonVariant = 'primary' | 'danger' | 'tinted' | 'plain' | 'plainDanger';
+type ButtonVariant =
+  'primary' | 'danger' | 'dimmed' | 'tinted' | 'plain' | 'plainDanger';
 
 const COLORS: Record<ButtonVariant, { label: ColorName; fill?: ColorName }> = {
   primary: { label: 'onButton', fill: 'button' },
   danger: { label: 'onButton', fill: 'dangerButton' },
+  dimmed: { label: 'secondaryText', fill: 'border' },
   tinted: { label: 'accent', fill: 'tint' },
   plain: { label: 'secondaryText' },
   plainDanger: { label: 'danger' },
 };
+
+const PROMINENT_VARIANTS: ButtonVariant[] = ['primary', 'danger', 'dimmed'];
 
 interface ButtonProps {
   label: string;
@@ -21,8 +25,6 @@ interface ButtonProps {
   variant?: ButtonVariant;
   icon?: IconName;
   isDisabled?: boolean;
-  /** Looks disabled and still takes a press. */
-  isDimmed?: boolean;
   isBusy?: boolean;
 }
 
@@ -32,19 +34,17 @@ const Button: FC<ButtonProps> = ({
   variant = 'primary',
   icon,
   isDisabled = false,
-  isDimmed = false,
   isBusy = false,
 }) => {
   const palette = usePalette();
-  const colors = COLORS[variant];
-  const isProminent = colors.label === 'onButton';
+  const colors = COLORS[isDisabled ? 'dimmed' : variant];
+  const isProminent = PROMINENT_VARIANTS.includes(variant);
 
   return (
     <Touchable
       aria-label={label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
-      isDimmed={isDisabled || isDimmed}
       onPress={onPress}
       style={[
         styles.button,

@@ -1,6 +1,6 @@
 import type { FC } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { CARD_PADDING, usePalette } from '../context/theme';
+import { CARD_PADDING, COMPACT_FONT_SCALE, usePalette } from '../context/theme';
 import AppText from './AppText';
 import Icon, { type IconName } from './Icon';
 
@@ -24,11 +24,19 @@ const Notice: FC<NoticeProps> = ({ icon, title, body, isDanger, style }) => {
     >
       <Icon name={icon} size={20} color={color} />
       <View style={styles.texts}>
-        <AppText weight="semiBold" color={color}>
+        <AppText
+          weight="semiBold"
+          color={color}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        >
           {title}
         </AppText>
         {body !== undefined && (
-          <AppText variant="detail" color="secondaryText">
+          <AppText
+            variant="detail"
+            color="secondaryText"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          >
             {body}
           </AppText>
         )}

@@ -49,6 +49,7 @@ const Sheet: FC<PropsWithChildren<SheetProps>> = ({
     <View style={styles.wrapper}>
       <ActionSheet
         ref={sheetRef}
+        aria-label={title}
         gestureEnabled
         animated={isMotionEnabled}
         safeAreaInsets={insets}

@@ -18,8 +18,15 @@ const renderToast: ToastConfig[string] = ({ type, text1 = '', isVisible }) =>
 
 const TOAST_CONFIG: ToastConfig = { success: renderToast, error: renderToast };
 
+/** Clears the tab bar and Start. */
+const BOTTOM_OFFSET = 150;
+
 const ToastHost: FC = () => (
-  <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + 60} />
+  <Toast
+    config={TOAST_CONFIG}
+    position="bottom"
+    bottomOffset={useSafeAreaInsets().bottom + BOTTOM_OFFSET}
+  />
 );
 
 const styles = StyleSheet.create({

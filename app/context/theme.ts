@@ -59,12 +59,14 @@ export const FONT_FAMILIES = {
   bold: 'Pretendard-Bold',
 };
 export const MAX_FONT_SCALE = 2;
+/** For headings, and for text that is pinned and cannot scroll. */
+export const COMPACT_FONT_SCALE = 1.4;
 
 export const PAGE_MARGIN = 20;
 export const CARD_RADIUS = 18;
 export const CARD_PADDING = 16;
 export const MIN_TOUCH_SIZE = 44;
-export const CARD_SHADOW = '0 2px 6px #2C2C470F';
+export const CARD_SHADOW = '0 4px 6px -2px #2C2C4712';
 export const TOAST_SHADOW = '0 6px 20px #00000033';
 
 export const ColorSchemeContext = createContext<ColorScheme>('light');

@@ -48,6 +48,9 @@ const RootStack: FC = () => {
   const navigationRef = useNavigationContainerRef<StackParamList>();
   const [isReady, setIsReady] = useState(false);
   const sessionScreen = useAppSelector(selectSessionScreen);
+  const isReduceMotionEnabled = useAppSelector(
+    state => state.device.isReduceMotionEnabled,
+  );
 
   // The engine decides when a session starts and ends, so these two routes follow its state.
   useEffect(() => {
@@ -75,7 +78,10 @@ const RootStack: FC = () => {
         <Stack.Screen
           name="Session"
           component={SessionScreen}
-          options={{ animation: 'slide_from_bottom', gestureEnabled: false }}
+          options={{
+            animation: isReduceMotionEnabled ? 'fade' : 'slide_from_bottom',
+            gestureEnabled: false,
+          }}
         />
         <Stack.Screen
           name="Summary"

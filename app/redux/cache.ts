@@ -3,10 +3,15 @@ import { z, type ZodType } from 'zod';
 import { memoryFactSchema, type MemoryFact } from '../../contract/fact';
 import { sessionSchema, type Session } from '../../contract/session';
 import { userSchema } from '../../contract/user';
-import { createLocalStore, DEVICE_OWNER } from '../services/localStoreService';
+import {
+  clearLocalStorage,
+  createLocalStore,
+  DEVICE_OWNER,
+} from '../services/localStoreService';
 import { preferencesSchema, type Preferences } from '../types/preferences';
 import type { KeyValueStorage } from '../types/services';
 
+export const PREFERENCES_KEY = 'preferences';
 export const DELETION_KEY = 'deletion';
 
 /** `pending` resumes at launch. `completed` defers the next identity until Start. */
@@ -47,7 +52,7 @@ export async function readDeviceCache(
 ): Promise<DeviceCache> {
   const store = createLocalStore(storage, DEVICE_OWNER);
   const [preferences, deletion] = await Promise.all([
-    store.readValue('preferences', preferencesSchema),
+    store.readValue(PREFERENCES_KEY, preferencesSchema),
     store.readValue(DELETION_KEY, deletionStatusSchema),
   ]);
   return { preferences, deletion };
@@ -74,4 +79,8 @@ export async function writeDeletionStatus(
   await (status
     ? store.writeValue(DELETION_KEY, status)
     : store.removeValue(DELETION_KEY));
+}
+
+export function clearLearnerData(storage: KeyValueStorage): Promise<void> {
+  return clearLocalStorage(storage, [PREFERENCES_KEY, DELETION_KEY]);
 }

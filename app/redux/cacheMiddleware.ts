@@ -2,7 +2,7 @@ import { isAnyOf, type Middleware } from '@reduxjs/toolkit';
 import { createLocalStore, DEVICE_OWNER } from '../services/localStoreService';
 import type { KeyValueStorage } from '../types/services';
 import { accountDeleted, deviceCacheLoaded, learnerLoaded } from './actions';
-import type { CachedList, LearnerCache } from './cache';
+import { PREFERENCES_KEY, type CachedList, type LearnerCache } from './cache';
 import type { RootState } from './rootReducer';
 
 /** These bound the launch time, and keep a value under Android's 2 MB row limit. */
@@ -45,7 +45,7 @@ export function createCacheMiddleware(
     const { preferences, account, facts, history } = current;
     if (preferences !== previous.preferences) {
       void createLocalStore(storage, DEVICE_OWNER).writeValue(
-        'preferences',
+        PREFERENCES_KEY,
         preferences,
       );
     }

@@ -1,5 +1,5 @@
 import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
-import type { createSessionOutbox } from '../engine/sessionOutbox';
+import type { SessionOutbox } from '../engine/ports';
 import type { SessionController } from '../engine/types';
 import type { Services } from '../types/services';
 import type { RootState } from './rootReducer';
@@ -8,7 +8,7 @@ import type { RootState } from './rootReducer';
 export interface ThunkContext {
   readonly services: Services;
   /** Belongs to `state.account.uid`. */
-  outbox: ReturnType<typeof createSessionOutbox> | null;
+  outbox: SessionOutbox | null;
   sessionController: SessionController | null;
   pendingConnection: Promise<void> | null;
   pendingDeletion: Promise<void> | null;

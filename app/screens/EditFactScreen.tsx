@@ -93,7 +93,7 @@ const EditFactScreen: FC<StackScreenProps<'EditFact'>> = ({
             ]}
           />
           <View style={styles.feedback}>
-            <View style={styles.fill}>
+            <View style={styles.messages}>
               {message && <ErrorText message={message} />}
               {text === '' && (
                 <AppText variant="detail" color="secondaryText">
@@ -134,7 +134,8 @@ const EditFactScreen: FC<StackScreenProps<'EditFact'>> = ({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   input: {
-    height: 116,
+    minHeight: 140,
+    maxHeight: 240,
     padding: CARD_PADDING,
     paddingTop: CARD_PADDING,
     borderWidth: 1.5,
@@ -145,10 +146,13 @@ const styles = StyleSheet.create({
   },
   feedback: {
     flexDirection: 'row',
-    gap: 12,
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: 12,
     paddingHorizontal: 4,
     paddingTop: 8,
   },
+  messages: { flexShrink: 1 },
 });
 
 export default EditFactScreen;

@@ -4,14 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../components/AppText';
 import Badge from '../components/Badge';
-import HomeCards from '../components/home/HomeCards';
+import LastTopicCard from '../components/home/LastTopicCard';
 import ProgressCard from '../components/home/ProgressCard';
-import StartButton from '../components/home/StartButton';
+import StartPanel from '../components/home/StartPanel';
 import IconButton from '../components/IconButton';
 import Orb from '../components/Orb';
 import OrbStage from '../components/OrbStage';
 import Screen from '../components/Screen';
-import ScreenFooter from '../components/ScreenFooter';
 import ScrollArea from '../components/ScrollArea';
 import { useRefreshOnFocus } from '../hooks/useRefreshOnFocus';
 import { useAppDispatch, useAppSelector } from '../redux/hooks';
@@ -43,7 +42,11 @@ const HomeScreen: FC = () => {
           />
         </View>
         <ProgressCard />
-        <OrbStage maxOrbSize={212} renderOrb={size => <Orb size={size} />}>
+        <OrbStage
+          isOrbOptional
+          maxOrbSize={212}
+          renderOrb={size => <Orb size={size} />}
+        >
           <AppText variant="heading" isCentered>
             {t(`home.greeting.${dayPeriod}`)}
           </AppText>
@@ -51,11 +54,9 @@ const HomeScreen: FC = () => {
             {t('home.hint')}
           </AppText>
         </OrbStage>
-        <HomeCards />
+        <LastTopicCard />
       </ScrollArea>
-      <ScreenFooter>
-        <StartButton />
-      </ScreenFooter>
+      <StartPanel />
     </Screen>
   );
 };

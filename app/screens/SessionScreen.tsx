@@ -9,13 +9,17 @@ import ScreenFooter from '../components/ScreenFooter';
 import RoundControl from '../components/session/RoundControl';
 import SubtitleView from '../components/session/SubtitleView';
 import VoiceView from '../components/session/VoiceView';
-import { useSessionController } from '../hooks/useSessionController';
-import { useAppSelector } from '../redux/hooks';
+import { useAppDispatch, useAppSelector } from '../redux/hooks';
 import { selectUser } from '../redux/selectors';
+import {
+  endSession,
+  resumeSession,
+  setMuted,
+} from '../redux/thunks/sessionControlThunks';
 
 const SessionScreen: FC = () => {
   const { t } = useTranslation();
-  const controller = useSessionController();
+  const dispatch = useAppDispatch();
   const snapshot = useAppSelector(state => state.session.snapshot);
   const subtitlesDefault = useAppSelector(
     state => selectUser(state)?.subtitlesDefault ?? true,
@@ -25,7 +29,7 @@ const SessionScreen: FC = () => {
   // Android's back asks first.
   usePreventRemove(snapshot?.endReason === null, () => setIsEndSheetOpen(true));
 
-  if (!snapshot || !controller) {
+  if (!snapshot) {
     return null;
   }
   const { muted } = snapshot;
@@ -42,7 +46,7 @@ const SessionScreen: FC = () => {
           <Button
             icon="play"
             label={t('session.resume')}
-            onPress={() => controller.resumeSession()}
+            onPress={() => dispatch(resumeSession())}
           />
         )}
         <View style={styles.controls}>
@@ -50,13 +54,13 @@ const SessionScreen: FC = () => {
             icon={muted ? 'mic-off' : 'mic-outline'}
             label={t(muted ? 'session.unmute' : 'session.mute')}
             tone={muted ? 'active' : 'neutral'}
-            onPress={() => controller.setMuted(!muted)}
+            onPress={() => dispatch(setMuted(!muted))}
           />
           <RoundControl
             icon="close"
             label={t('session.end')}
             tone="danger"
-            onPress={() => controller.endSession()}
+            onPress={() => dispatch(endSession())}
           />
           <RoundControl
             icon={
@@ -75,7 +79,7 @@ const SessionScreen: FC = () => {
         body={t('session.endBody')}
         confirmLabel={t('session.endConfirm')}
         cancelLabel={t('session.keepTalking')}
-        onConfirm={() => controller.endSession()}
+        onConfirm={() => dispatch(endSession())}
         onClose={() => setIsEndSheetOpen(false)}
       />
     </Screen>

@@ -56,6 +56,7 @@ const SummaryScreen: FC<StackScreenProps<'Summary'>> = ({ navigation }) => {
     return null;
   }
   const outcome = getOutcome(snapshot.endReason, snapshot.elapsedSec);
+  const isShort = snapshot.elapsedSec < MIN_SUMMARIZED_SESSION_SEC;
   const duration = formatDuration(i18n, snapshot.elapsedSec);
   const newFacts = snapshot.saveResult?.newFacts ?? [];
 
@@ -67,9 +68,11 @@ const SummaryScreen: FC<StackScreenProps<'Summary'>> = ({ navigation }) => {
 
   return (
     <Screen>
-      <ScrollArea contentContainerStyle={styles.content}>
+      <ScrollArea
+        contentContainerStyle={isShort ? styles.shortContent : styles.content}
+      >
         <View style={styles.intro}>
-          <Orb size={96} />
+          <Orb size={isShort ? 150 : 88} />
           <AppText role="heading" variant="heading" isCentered>
             {t(`summary.titles.${outcome}`)}
           </AppText>
@@ -86,7 +89,7 @@ const SummaryScreen: FC<StackScreenProps<'Summary'>> = ({ navigation }) => {
                 : duration}
             </AppText>
           )}
-          <AppText color="secondaryText" isCentered>
+          <AppText variant="detail" color="secondaryText" isCentered>
             {t(`summary.endReason.${snapshot.endReason}`)}
           </AppText>
         </View>
@@ -119,8 +122,9 @@ const SummaryScreen: FC<StackScreenProps<'Summary'>> = ({ navigation }) => {
 };
 
 const styles = StyleSheet.create({
-  content: { justifyContent: 'center', paddingTop: 16 },
-  intro: { alignItems: 'center', gap: 4 },
+  content: { paddingTop: 8 },
+  shortContent: { justifyContent: 'center' },
+  intro: { alignItems: 'center', gap: 3 },
 });
 
 export default SummaryScreen;

@@ -3,7 +3,12 @@ import { memo, type FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { MemoryFact } from '../../../contract/fact';
-import { CARD_PADDING, CARD_RADIUS, usePalette } from '../../context/theme';
+import {
+  CARD_PADDING,
+  CARD_RADIUS,
+  CARD_SHADOW,
+  usePalette,
+} from '../../context/theme';
 import { formatDate } from '../../i18n/formatters';
 import { useAppSelector } from '../../redux/hooks';
 import { toLocalDateTime } from '../../utils/localTime';
@@ -69,6 +74,7 @@ const styles = StyleSheet.create({
   last: {
     borderBottomLeftRadius: CARD_RADIUS,
     borderBottomRightRadius: CARD_RADIUS,
+    boxShadow: CARD_SHADOW,
   },
   row: {
     flexDirection: 'row',

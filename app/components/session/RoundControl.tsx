@@ -1,6 +1,11 @@
 import type { FC } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CARD_SHADOW, usePalette, type ColorName } from '../../context/theme';
+import {
+  CARD_SHADOW,
+  COMPACT_FONT_SCALE,
+  usePalette,
+  type ColorName,
+} from '../../context/theme';
 import AppText from '../AppText';
 import Icon, { type IconName } from '../Icon';
 import Touchable from '../Touchable';
@@ -51,7 +56,7 @@ const RoundControl: FC<RoundControlProps> = ({
     <AppText
       variant="detail"
       color="secondaryText"
-      maxFontSizeMultiplier={1.4}
+      maxFontSizeMultiplier={COMPACT_FONT_SCALE}
       isCentered
     >
       {label}

@@ -1,7 +1,8 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useInputLevel } from '../../hooks/useInputLevel';
-import { useSessionController } from '../../hooks/useSessionController';
+import { useAppDispatch } from '../../redux/hooks';
+import { interruptReply } from '../../redux/thunks/sessionControlThunks';
 import Orb from '../Orb';
 import type { OrbState } from '../OrbFace';
 import Touchable from '../Touchable';
@@ -26,13 +27,13 @@ const ORB_STATES: Record<SessionStatus, OrbState> = {
 
 const SessionOrb: FC<SessionOrbProps> = ({ size, status }) => {
   const { t } = useTranslation();
-  const controller = useSessionController();
+  const dispatch = useAppDispatch();
   const inputLevel = useInputLevel();
 
   return (
     <Touchable
       aria-label={t('session.interrupt')}
-      onPress={() => controller?.interruptReply()}
+      onPress={() => dispatch(interruptReply())}
     >
       <Orb size={size} state={ORB_STATES[status]} inputLevel={inputLevel} />
     </Touchable>

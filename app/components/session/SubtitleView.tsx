@@ -1,7 +1,7 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { PAGE_MARGIN } from '../../context/theme';
+import { COMPACT_FONT_SCALE, PAGE_MARGIN } from '../../context/theme';
 import type { SessionSnapshot } from '../../engine/types';
 import { formatTimer } from '../../i18n/formatters';
 import AppText from '../AppText';
@@ -27,7 +27,7 @@ const SubtitleView: FC<SubtitleViewProps> = ({ snapshot }) => {
             role="heading"
             variant="button"
             weight="bold"
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           >
             {t('common.doran')}
           </AppText>
@@ -35,7 +35,7 @@ const SubtitleView: FC<SubtitleViewProps> = ({ snapshot }) => {
             testID="session-status"
             variant="detail"
             color="accent"
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           >
             {t(`session.status.${status}`)}
           </AppText>
@@ -48,6 +48,7 @@ const SubtitleView: FC<SubtitleViewProps> = ({ snapshot }) => {
           variant="detail"
           color="secondaryText"
           isCentered
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           style={styles.hint}
         >
           {t(`session.hint.${status}`)}

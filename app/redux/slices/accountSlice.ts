@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { CorrectionContent } from '../../../contract/session';
 import type { UserSettings } from '../../../contract/user';
+import type { QueuedSession } from '../../engine/ports';
 import {
   accountDeleted,
   deviceCacheLoaded,
@@ -12,12 +12,10 @@ import { allFactsDeleted, factDeleted } from './factsSlice';
 import { sessionDeleted } from './historySlice';
 
 /** A session in the outbox, without its transcript. */
-interface UnsavedSession {
-  sessionId: string;
-  startedAt: number;
-  durationSec: number;
-  corrections: CorrectionContent[];
-}
+type UnsavedSession = Pick<
+  QueuedSession,
+  'sessionId' | 'startedAt' | 'durationSec' | 'corrections'
+>;
 
 interface AccountState {
   uid: string | null;
@@ -73,8 +71,15 @@ export const accountSlice = createSlice({
         Object.assign(profile.user, payload);
       }
     },
-    outboxListed(account, { payload }: PayloadAction<UnsavedSession[]>) {
-      account.unsavedSessions = payload;
+    outboxListed(account, { payload }: PayloadAction<QueuedSession[]>) {
+      account.unsavedSessions = payload.map(
+        ({ sessionId, startedAt, durationSec, corrections }) => ({
+          sessionId,
+          startedAt,
+          durationSec,
+          corrections,
+        }),
+      );
     },
     deletionChanged(
       account,

@@ -36,10 +36,9 @@ export const historySlice = createSlice({
       )
       .addCase(sessionSaved, (history, { payload: { session } }) => {
         if (session.listedInHistory) {
-          history.items = history.items
-            .filter(item => item.id !== session.id)
-            .concat(session)
-            .sort((left, right) => right.startedAt - left.startedAt);
+          removeListItem(history, session.id);
+          history.items.push(session);
+          history.items.sort((left, right) => right.startedAt - left.startedAt);
         }
       })
       .addCase(accountDeleted, () => createPagedList<Session>());

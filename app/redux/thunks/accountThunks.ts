@@ -31,9 +31,12 @@ export function loadLearner(uid: string): AsyncAppThunk {
       store: createLocalStore(storage, uid),
       api,
       onSaved: response => {
-        if (getState().account.uid === uid) {
-          dispatch(sessionSaved(response));
-          // The response does not list the facts that it replaced.
+        if (getState().account.uid !== uid) {
+          return;
+        }
+        dispatch(sessionSaved(response));
+        // The response does not list the facts that its summary replaced.
+        if (response.session.listedInHistory) {
           void dispatch(loadFactPage('first'));
         }
       },

@@ -2,7 +2,7 @@ import { AccessibilityInfo, AppState } from 'react-native';
 import type { CancelTimer } from '../../engine/ports';
 import { toLocalDateTime } from '../../utils/localTime';
 import { deviceCacheLoaded } from '../actions';
-import { readDeviceCache } from '../cache';
+import { clearLearnerData, readDeviceCache } from '../cache';
 import { deviceChanged, type DayPeriod } from '../slices/deviceSlice';
 import type { AppThunk, AsyncAppThunk } from '../types';
 import { loadLearner, syncAccount } from './accountThunks';
@@ -98,16 +98,24 @@ function watchDevice(): AppThunk {
   };
 }
 
+function restoreLearner(): AsyncAppThunk {
+  return async (dispatch, getState, { services }) => {
+    const uid = await services.identity.restoreUid();
+    if (!uid) {
+      // An anonymous learner cannot sign in again, so nothing could read or delete their data.
+      await clearLearnerData(services.storage);
+    } else if (!getState().account.deletion) {
+      await dispatch(loadLearner(uid));
+    }
+  };
+}
+
 export function launchApp(): AsyncAppThunk {
   return async (dispatch, _getState, { services }) => {
     dispatch(watchDevice());
-    const deviceCache = await readDeviceCache(services.storage);
-    dispatch(deviceCacheLoaded(deviceCache));
-    // An unreadable identity fails again in `connectAccount`, which shows Retry.
-    const uid = await services.identity.restoreUid().catch(() => null);
-    if (uid && !deviceCache.deletion) {
-      await dispatch(loadLearner(uid));
-    }
+    dispatch(deviceCacheLoaded(await readDeviceCache(services.storage)));
+    // After a failure, `connectAccount` signs in or shows Retry.
+    await dispatch(restoreLearner()).catch(() => undefined);
     dispatch(deviceChanged({ isLaunched: true }));
     await dispatch(resumeApp());
     await dispatch(refreshPushToken());
