@@ -112,6 +112,12 @@ describe('the Xcode project', () => {
     );
   });
 
+  it('links AVFoundation, which the podspec of react-native-sound omits', () => {
+    expect(listPhasePaths(project.pbxFrameworksBuildPhaseObj())).toContain(
+      'System/Library/Frameworks/AVFoundation.framework',
+    );
+  });
+
   it('references no missing resource', () => {
     expect(
       resourcePaths.filter(
