@@ -80,6 +80,14 @@ function proposeFact(
   };
 }
 
+/** Splits "Lives in Seoul with their wife", so that a move does not replace the family. */
+function splitHomeFact(fact: FactProposal): FactProposal[] {
+  const [, home, household] = /^(Lives in .+) with (.+)$/.exec(fact.text) ?? [];
+  return home
+    ? [home, `Lives with ${household}`].map(text => ({ ...fact, text }))
+    : [fact];
+}
+
 /** Lists the events in `facts`, then the topics from the most to the least discussed. */
 function listLabels(
   clauses: TurnClause[],
@@ -145,15 +153,17 @@ export function createSummary({
   lines,
 }: SummaryInput): SummaryOutput {
   const clauses = parseTranscript(lines);
-  const facts = clauses.flatMap(({ statement, original }, index) =>
-    statement
-      ? proposeFact(
-          addAnsweredDate(statement, clauses[index + 1]),
-          original,
-          knownFacts,
-        )
-      : [],
-  );
+  const facts = clauses
+    .flatMap(({ statement, original }, index) =>
+      statement
+        ? proposeFact(
+            addAnsweredDate(statement, clauses[index + 1]),
+            original,
+            knownFacts,
+          )
+        : [],
+    )
+    .flatMap(splitHomeFact);
   const labels = listLabels(clauses, facts, language);
   // Events are already named by their labels.
   const highlight = facts.findLast(fact => !findEventName(fact.text));

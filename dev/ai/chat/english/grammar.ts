@@ -93,6 +93,8 @@ export function decapitalizeText(text: string): string {
 /** True for a short phrase with no finite verb, such as "spicy food" or "playing tennis". */
 export function isNounPhrase(text: string): boolean {
   const phrase = nlp(text);
+  // Alone, a word such as "jazz" or "sleep" is tagged as a command.
+  phrase.match('^#Infinitive$').tag('Noun');
   return (
     phrase.wordCount() <= 5 &&
     phrase.has('(#Noun|#Gerund)$') &&

@@ -5,7 +5,7 @@ export type Sentiment = 'positive' | 'negative' | 'neutral';
 const POSITIVE_PATTERN = compileWordList(`
   good, great, nice, fine, fun, funny, happy, glad, excited, exciting, amazing, awesome, wonderful,
   fantastic, perfect, delicious, tasty, beautiful, cute, interesting, relaxing, relaxed, relieved,
-  proud, better, (?<!as )well, passed, won, promoted, promotion, enjoy(?:ed)?, loved?, liked, like (?:it|them), best,
+  proud, better, (?<!as )well, passed, won, promoted, promotion, enjoy(?:ed)?, loved?, liked, like (?:it|them), best(?! friend),
   success(?:ful)?, praised, got (?:married|engaged|a raise|a bonus|a new job|the job)`);
 
 const NEGATIVE_PATTERN = compileWordList(`

@@ -5,7 +5,11 @@ import {
   findDatePhrases,
   removeDatePhrases,
 } from '../../../../functions/src/domain/datePhrases';
-import { capitalizeText, decapitalizeText } from '../english/grammar';
+import {
+  addIndefiniteArticle,
+  capitalizeText,
+  decapitalizeText,
+} from '../english/grammar';
 import {
   compileWordList,
   compileWordPattern,
@@ -96,6 +100,7 @@ export function parseStatement({ text, isQuestion }: Clause): Statement | null {
   }
   const factText = coreText
     .replace(rule.pattern, rule.factTemplate)
+    .replace(/(?<=^Has )the (.+)/, (_, event) => addIndefiniteArticle(event))
     .replace(/\b(?:my|our)\b/gi, 'their');
   return {
     kind: rule.kind,

@@ -51,7 +51,7 @@ const EXCHANGE_RULES: ReplyRule[] = [
 
 /** A question that a noun can answer. */
 const OPEN_QUESTION_PATTERN =
-  /\b(?:wh(?:at|ere|en|o|ich)|how (?:long|many|often)|or)\b[^.!?]*\?$/i;
+  /\b(?:wh(?:at|ere|en|o|ich)|how (?:long|many|often|about)|or)\b[^.!?]*\?$/i;
 
 export function replyToExchange(
   answer: string,

@@ -18,7 +18,7 @@ function compileFeelingPattern(feelings: string): RegExp {
 
 const FEELING_RULES: ReplyRule[] = [
   [
-    /^I am (?:just )?(?:walking|driving|going home|on (?:my way|the (?:bus|subway|train)))/i,
+    /^(?:I am )?(?:just )?(?:(?:walking|driving|going) home|on (?:my way|the (?:bus|subway|train)))/i,
     ["Then I'll keep you company!"],
     ['How long does it take to get there?'],
   ],
