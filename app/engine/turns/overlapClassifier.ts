@@ -10,7 +10,19 @@ const BACKCHANNEL_WORDS = new Set(
     ' ',
   ),
 );
-const BACKCHANNEL_PHRASE_PATTERN = /\b(?:i see|all right|got it)\b/g;
+const BACKCHANNEL_PHRASE_PATTERN = /\b(?:i see|all right|got it|thank you)\b/g;
+/** A recognizer writes a hum as some short word, so one such word alone stops a reply only if listed. */
+const SHORT_WORD_PATTERN = /^[a-z]{1,4}$/;
+const SHORT_INTERRUPTIONS = new Set([
+  'no',
+  'nope',
+  'not',
+  'wait',
+  'stop',
+  'what',
+  'why',
+  'bye',
+]);
 
 /** Learners reuse the companion's words, but they turn "you" into one of these. */
 const FIRST_PERSON_WORDS = new Set(['i', "i'm", 'me', 'my', 'we']);
@@ -23,6 +35,15 @@ function isBackchannel(words: string[]): boolean {
   const remainder = words.join(' ').replace(BACKCHANNEL_PHRASE_PATTERN, '');
   return splitWords(remainder.replaceAll('-', ' ')).every(
     word => HUM_PATTERN.test(word) || BACKCHANNEL_WORDS.has(word),
+  );
+}
+
+function isMisheardHum(words: string[], replyWords: string[]): boolean {
+  const text = words.join(' ');
+  return (
+    SHORT_WORD_PATTERN.test(text) &&
+    !SHORT_INTERRUPTIONS.has(text) &&
+    !replyWords.includes(text)
   );
 }
 
@@ -44,10 +65,11 @@ function classifyWords(words: string[], replyText: string): OverlapKind {
   if (words.length === 0) {
     return 'noise';
   }
-  if (isBackchannel(words)) {
+  const replyWords = splitWords(replyText);
+  if (isBackchannel(words) || isMisheardHum(words, replyWords)) {
     return 'backchannel';
   }
-  return isEcho(words, splitWords(replyText)) ? 'echo' : 'interruption';
+  return isEcho(words, replyWords) ? 'echo' : 'interruption';
 }
 
 /** Classifies the `text` that the microphone picked up while `replyText` was playing. */
