@@ -87,7 +87,7 @@ export const NOUN_RULES: CorrectionRule[] = [
     },
     rewrites: [
       [
-        `(?<!\\b(?:an?|the|my|number|chapter|level|part|day) )(two|three|four|five|six|seven|eight|nine|ten|many|several|one of my|[2-9]) (${COUNT_NOUN}|year|month|week|day|hour|kid|child)(?:${PHRASE_END}|(?= ago))`,
+        `(?<!\\b(?:an?|the|my|number|chapter|level|part|day) )(two|three|four|five|six|seven|eight|nine|ten|many|several|one of my|(?<= )[2-9]) (${COUNT_NOUN}|year|month|week|day|hour|kid|child)(?:${PHRASE_END}|(?= ago))`,
         pluralizeLastWord,
       ],
       [
