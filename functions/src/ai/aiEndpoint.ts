@@ -1,4 +1,4 @@
-import OpenAI from 'openai';
+import OpenAI, { type ClientOptions } from 'openai';
 import { Agent, fetch } from 'undici';
 import { ApiError } from '../../../contract/errors';
 import type { Logger } from '../dependencies';
@@ -56,7 +56,8 @@ export function createAiEndpoint(
     maxRetries: 0,
     // The SDK logs the content of a chunk that it cannot parse.
     logLevel: 'off',
-    fetch,
+    // `dispatcher` needs undici's own `fetch`, whose types differ slightly from the DOM's.
+    fetch: fetch as unknown as ClientOptions['fetch'],
     // A redirect could forward speech to an address that was never validated.
     fetchOptions: { redirect: 'error', dispatcher },
   });

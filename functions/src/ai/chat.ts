@@ -2,6 +2,7 @@
  * Chat requests set no token limit or temperature, because no parameter for either is accepted by
  * every service. A timeout and `MAX_STREAM_LENGTH` bound the output instead.
  */
+import { clearTimeout, setTimeout } from 'node:timers';
 import type OpenAI from 'openai';
 import { z, type ZodType } from 'zod';
 import { callEndpoint, type AiEndpoint } from './aiEndpoint';
