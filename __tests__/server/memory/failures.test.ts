@@ -4,7 +4,7 @@ import { handleDeleteFact } from '../../../functions/src/handlers/deleteFact';
 import { handleDeleteSession } from '../../../functions/src/handlers/deleteSession';
 import { handleSaveSummary } from '../../../functions/src/handlers/saveSummary';
 import { PROPOSALS } from '../../support/factFixtures';
-import { runWithOutage } from '../../support/firestoreInterception';
+import { runWithOutage } from '../../support/firestoreOutage';
 import {
   respondWithError,
   respondWithText,

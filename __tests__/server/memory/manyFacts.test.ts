@@ -1,5 +1,6 @@
 import { FACT_CATEGORIES } from '../../../contract/fact';
 import { MAX_PROMPT_FACT_COUNT } from '../../../contract/limits';
+import { countReads } from '../../../dev/bench/scale/readCounter';
 import { buildFactDocument } from '../../../functions/src/store/factStore';
 import { getFactRef } from '../../../functions/src/store/paths';
 import { callFunction, createValidRequests } from '../../support/callFunction';
@@ -8,7 +9,6 @@ import {
   createProposal,
   PROPOSALS,
 } from '../../support/factFixtures';
-import { countDocumentReads } from '../../support/firestoreInterception';
 import { createTestLearner } from '../../support/sessionHarness';
 
 const FIRST_DAY_PROPOSALS = [
@@ -52,9 +52,12 @@ async function runTurn({
   startSession,
 }: typeof largeLearner) {
   const { sessionId, facts } = await startSession();
-  const { voiceTurn } = createValidRequests({ sessionId });
-  const request = { ...voiceTurn, context: { ...voiceTurn.context, facts } };
-  const readCount = await countDocumentReads(() =>
+  const { voiceTurn } = createValidRequests();
+  const request = {
+    ...voiceTurn,
+    context: { ...voiceTurn.context, sessionId, facts },
+  };
+  const readCount = await countReads(() =>
     callFunction(dependencies, uid, 'voiceTurn', request),
   );
   return {
@@ -91,7 +94,7 @@ test("the first day's plan is asked about when its date has passed", async () =>
 });
 
 test('a whole session reads a bounded number of documents', async () => {
-  const readCount = await countDocumentReads(async () =>
+  const readCount = await countReads(async () =>
     largeLearner.saveSession(await largeLearner.runUnsavedSession(['Hello.'])),
   );
   expect(readCount).toBeLessThan(400);

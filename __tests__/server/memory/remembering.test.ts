@@ -20,7 +20,10 @@ test('a like said on two days and saved twice is one fact, new only on the first
 test('a new job replaces the old one, even if the model does not say so', async () => {
   const learner = await createTestLearner();
   await learner.runSession(PROPOSALS.bankJob);
-  await learner.runSession(PROPOSALS.gameJob);
+  await learner.runSession(
+    createProposal('I quit the bank.', 'work', 'Quit the bank'),
+    PROPOSALS.gameJob,
+  );
   expect(await learner.listFactTexts()).toEqual(['Works at a game company']);
 });
 

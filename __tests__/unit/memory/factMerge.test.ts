@@ -172,6 +172,19 @@ describe('plans', () => {
     });
   });
 
+  test('a plan from months ago that is said again gets a new follow-up', () => {
+    const stored = createFact('plans', 'Has a presentation', {
+      followUpAsked: true,
+      updatedAt: Date.parse('2026-12-01'),
+    });
+    expect(
+      mergeProposals([stored], PROPOSALS.undatedPresentation),
+    ).toMatchObject({
+      created: [{ followUpAsked: false }],
+      deletedIds: [stored.id],
+    });
+  });
+
   test('a second plan of the same kind leaves the first', () => {
     const stored = createFact('plans', 'Has a presentation on 10 March', {
       eventDate: '2027-03-10',

@@ -15,6 +15,8 @@ export interface EventDate {
 const RECENT_PAST_DAYS = 30;
 /** chrono's morning is 06:00. From a later hour, it would move "this morning" to the next day. */
 const REFERENCE_HOUR = 5;
+/** Bounds the time spent on a text that is full of dates. */
+const MAX_PHRASE_COUNT = 12;
 
 const PERIOD = /^(this|the|next|last) (weekend|week|month|year)$/;
 const PERIOD_OFFSETS: Record<string, number> = { next: 1, last: -1 };
@@ -111,7 +113,7 @@ export function resolveDatePhrase(
 
 /** Returns the dates that `text` names, in order, as said on `localDate`. */
 export function findEventDates(text: string, localDate: string): EventDate[] {
-  return findDatePhrases(text).flatMap(
-    phrase => resolveDatePhrase(phrase, localDate) ?? [],
-  );
+  return findDatePhrases(text)
+    .slice(-MAX_PHRASE_COUNT)
+    .flatMap(phrase => resolveDatePhrase(phrase, localDate) ?? []);
 }

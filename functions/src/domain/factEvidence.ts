@@ -1,6 +1,7 @@
 /** Checks a proposed fact against what the learner said. */
+import type { FactCategory } from '../../../contract/fact';
 import { containsHangul } from '../../../contract/language';
-import type { TranscriptLine } from '../../../contract/session';
+import type { Evidence } from './evidenceLines';
 import {
   findAttributes,
   getSubjectKeywords,
@@ -16,19 +17,6 @@ import {
   toPlainWords,
 } from './keywords';
 
-/** One learner line, with the companion's line before it. */
-export interface Evidence {
-  lineIndex: number;
-  text: string;
-  words: string[];
-  /** Includes the keywords of the line's gloss. */
-  keywords: string[];
-  hasGloss: boolean;
-  companionText: string;
-  /** The question that the line answers, or ''. */
-  question: string;
-}
-
 /** Leaves room for one paraphrased word in three. */
 const MIN_SUPPORTED_KEYWORD_SHARE = 2 / 3;
 const MAX_KEYWORDS_PER_KOREAN_WORD = 2;
@@ -38,9 +26,9 @@ const CONNECTING_KEYWORDS = extractKeywords(
   'name called live work job own like love enjoy prefer interested want plan go try use play',
 );
 
-/** A comma or a conjunction that is followed by a new subject, or any "but". */
+/** A comma or a conjunction that is followed by a new subject or "not", or any "but". */
 const CLAUSE_BOUNDARY =
-  /(?:,| and| so| because) (?=(?:now )?(?:i|we|my|he|she)\b)| but /i;
+  /(?:,| and| so| because) (?=(?:now )?(?:i|we|my|he|she|not)\b)| but /i;
 const FIRST_PERSON = /\b(?:i|we|me|us)\b(?! think| heard| know| guess)/;
 const OTHER_SUBJECT = new RegExp(
   `^(?:(?:and|but|so|well|oh|yes|yeah|no|actually|i think|i heard) )*(?:(?:my|our) (?:\\w+ )?${OTHER_PERSON.source}|(?:s?he|your)\\b|you\\b(?! know))|\\b(?:do|did|are|have|can) you\\b`,
@@ -49,40 +37,13 @@ const HYPOTHETICAL = /^(?:if|i wish)\b/;
 /** An answer that confirms the question, or refers to its subject. */
 const REFERS_TO_QUESTION =
   /^(?:yes|yeah|yep|no|sure|of course|very|not)\b|^i (?:do|did|am|have)(?:n't)?$|\b(?:it|that|them)\b/;
+/** Only these negations deny a plan or a worry. "I'm not ready for my exam" states both. */
+const DENIALS: Partial<Record<FactCategory, RegExp>> = {
+  plans: /(?:n't|not|no longer) (?:have|go|plan)|won't|have no\b/,
+  concerns: /(?:n't|not|no longer) (?:worr|nervous|stress|afraid)/,
+};
 const RESCHEDULING =
   /\b(?:moved?|changed?|postponed?|delayed|rescheduled?|instead)\b|미뤄|연기|바뀌/i;
-
-export function collectEvidence(lines: TranscriptLine[]): Evidence[] {
-  return lines.flatMap(({ speaker, text, gloss = '' }, lineIndex) => {
-    if (speaker !== 'user') {
-      return [];
-    }
-    const previousLine = lines[lineIndex - 1];
-    const companionText =
-      previousLine?.speaker === 'companion' ? previousLine.text : '';
-    return {
-      lineIndex,
-      text,
-      words: toPlainWords(text).split(' '),
-      keywords: extractKeywords(`${text} ${gloss}`),
-      hasGloss: gloss !== '',
-      companionText,
-      question:
-        splitSentences(companionText).findLast(sentence =>
-          sentence.endsWith('?'),
-        ) ?? '',
-    };
-  });
-}
-
-/** Returns the lines that hold every word of `quote`. Models drop repetitions when they quote. */
-export function findQuotedLines(
-  quote: string,
-  evidence: Evidence[],
-): Evidence[] {
-  const quoteWords = toPlainWords(quote).split(' ');
-  return evidence.filter(({ words }) => isSubset(quoteWords, words));
-}
 
 /** Returns the `passages` that share the most keywords with `fact`, and at least one. */
 export function findClosestPassages(
@@ -152,7 +113,8 @@ function findStatements(fact: FactContent, line: Evidence): string[] {
   }
   const answer = toPlainWords(clauses[0] ?? '');
   const isAnswer =
-    REFERS_TO_QUESTION.test(answer) &&
+    (REFERS_TO_QUESTION.test(answer) ||
+      isSubset(line.keywords, extractKeywords(fact.text))) &&
     findClosestPassages(fact, [line.question]).length > 0;
   return isAnswer ? [answer.replace(/^no\b/, 'not')] : [];
 }
@@ -166,14 +128,13 @@ function isAboutRightPerson(fact: FactContent, statement: string): boolean {
   return !hasOtherSubject || isMovedPlan || OTHER_PERSON.test(fact.text);
 }
 
-/** A worry, an outcome or a moved plan is often said with a negation that its fact lacks. */
 function hasSamePolarity(fact: FactContent, statement: string): boolean {
-  return (
-    fact.category === 'concerns' ||
-    fact.isPastEvent ||
-    isNegated(fact.text) ===
-      isNegated(statement.replace(/\bnot (?:on )?(?:\w+day|tomorrow)\b/, ''))
-  );
+  const denial = DENIALS[fact.category];
+  if (denial) {
+    return isNegated(fact.text) || !denial.test(statement);
+  }
+  // "It was not good" supports "The exam went badly".
+  return fact.isPastEvent || isNegated(fact.text) === isNegated(statement);
 }
 
 /** `contextKeywords` are those of all the learner's lines and of the facts that `fact` replaces. */

@@ -19,13 +19,13 @@ interface Attribute {
 }
 
 const JOB_CUE =
-  /work|job|join|company|hired|moved|started|\bi(?:'m| am) an? |you do\b/;
+  /work|job|join|company|hired|moved|started|\bi(?:'m| am) |you do\b/;
 
 const ATTRIBUTES: Attribute[] = [
   {
     name: 'name',
     statement: /^(?:name is|is (?:named|called)) /i,
-    cue: /name|call|\bi(?:'m| am)\b|this is/,
+    cue: /(?<!(?:his|her|its|'s) )name|call|\bi(?:'m| am)\b|this is/,
   },
   {
     name: 'employer',

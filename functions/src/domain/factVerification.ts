@@ -6,11 +6,13 @@ import { removeDatePhrases, replaceDatePhrases } from './datePhrases';
 import { findEventDates, resolveDatePhrase, type EventDate } from './eventDate';
 import {
   collectEvidence,
-  findClosestPassages,
   findQuotedLines,
+  type Evidence,
+} from './evidenceLines';
+import {
+  findClosestPassages,
   isSupportedByLine,
   mentionsRescheduling,
-  type Evidence,
 } from './factEvidence';
 import type { FactProposal } from './factProposal';
 import { getSubjectKeywords, type FactContent } from './factSubject';
@@ -27,6 +29,8 @@ export interface VerifiedFact extends FactContent {
 
 /** Bounds the reads and writes of one save. */
 const MAX_PROPOSAL_COUNT = 60;
+/** A plan's date may be said this many learner lines before or after the plan. */
+const DATE_LINE_DISTANCE = 3;
 
 const ADDITION =
   /\b(?:also (?:work|live)|another|one more|(?:second|side|part.time) job)\b|투잡/i;
@@ -58,9 +62,15 @@ function selectEventDate(
   const proposedDate = findUpcomingDates(
     proposal.datePhrase ?? proposal.text,
   ).at(-1);
-  const spokenText = [line.question, ...evidence.map(({ text }) => text)].join(
-    ' / ',
+  const index = evidence.indexOf(line);
+  const nearbyLines = evidence.slice(
+    Math.max(0, index - DATE_LINE_DISTANCE),
+    index + DATE_LINE_DISTANCE + 1,
   );
+  const spokenText = [
+    line.question,
+    ...nearbyLines.map(({ text }) => text),
+  ].join(' / ');
   const sentence = findSentence(proposal, line);
   return (
     (proposedDate &&
@@ -88,7 +98,7 @@ function formatFactText(
   );
 }
 
-/** A model may retire a fact only if the line is about it, or announces a change of the same kind. */
+/** A model may replace a fact only if the line is about it, or announces a change at work. */
 function canReplace(
   proposal: FactProposal,
   line: Evidence,

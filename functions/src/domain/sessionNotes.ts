@@ -1,7 +1,8 @@
 import type { InterfaceLanguage } from '../../../contract/primitives';
 import { joinText } from '../../../contract/text';
-import { isRelated } from './factMerge';
+import { findRelatedFacts } from './factRelations';
 import type { FactProposal } from './factProposal';
+import { findAttributes } from './factSubject';
 import { verifyProposals, type VerifiedFact } from './factVerification';
 import { splitSentences } from './keywords';
 import { containsRemovedText, type RedactedTranscript } from './redaction';
@@ -13,6 +14,8 @@ export const PLAIN_SUMMARIES: Record<InterfaceLanguage, string> = {
   ko: '도란과 이야기를 나눴어요.',
 };
 
+const FORMER_JOB = /^(?:quit|left|resigned|no longer works)\b/i;
+
 /** The part of the model's output that passed every check. `summary` and `topic` can be empty. */
 export interface SessionNotes {
   summary: string;
@@ -20,6 +23,17 @@ export interface SessionNotes {
   facts: VerifiedFact[];
   /** The known facts that `facts` may repeat or replace. */
   relatedFactIds: string[];
+}
+
+/** A new employer replaces the old one, so "Quit the bank" would only keep the old job in memory. */
+function removeFormerJobs(facts: VerifiedFact[]): VerifiedFact[] {
+  const newJobIndex = facts.findLastIndex(fact =>
+    findAttributes(fact).some(({ name }) => name === 'employer'),
+  );
+  return facts.filter(
+    ({ category, text }, index) =>
+      !(index < newJobIndex && category === 'work' && FORMER_JOB.test(text)),
+  );
 }
 
 export function verifyNotes(
@@ -30,18 +44,15 @@ export function verifyNotes(
 ): SessionNotes {
   const isAllowed = (text: string): boolean =>
     !containsRemovedText(text, removedKeywords);
-  const facts = verifyProposals(
-    output.facts,
-    lines,
-    knownFacts,
-    localDate,
-  ).filter(({ text }) => isAllowed(text));
+  const facts = removeFormerJobs(
+    verifyProposals(output.facts, lines, knownFacts, localDate).filter(
+      ({ text }) => isAllowed(text),
+    ),
+  );
   return {
     summary: joinText(...splitSentences(output.summary).filter(isAllowed)),
     topic: isAllowed(output.topic) ? output.topic : '',
     facts,
-    relatedFactIds: knownFacts
-      .filter(known => facts.some(fact => isRelated(fact, known)))
-      .map(({ id }) => id),
+    relatedFactIds: findRelatedFacts(facts, knownFacts).map(({ id }) => id),
   };
 }

@@ -31,6 +31,8 @@ import {
 } from '../store/summaryStore';
 import { reserveUsage } from '../store/usageStore';
 
+/** Keeps the longest possible corrections under Firestore's document limit of 1 MiB. */
+const MAX_STORED_CORRECTION_COUNT = 300;
 /** When this many saves have met an AI failure, a plain summary lets the phone clear its transcript. */
 const MAX_AI_FAILURE_COUNT = 3;
 const AI_FAILURE_REASONS: ErrorReason[] = [
@@ -47,7 +49,10 @@ export async function handleSaveSummary(
   const transcript = redactTranscript(request.lines);
   const ended = await recordSessionEnd(dependencies, uid, {
     ...request,
-    corrections: redactCorrections(request.corrections, transcript),
+    corrections: redactCorrections(
+      request.corrections.slice(-MAX_STORED_CORRECTION_COUNT),
+      transcript,
+    ),
   });
   const { user, session } =
     ended.session.state === 'summarized'

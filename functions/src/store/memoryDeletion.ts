@@ -3,6 +3,7 @@ import { ApiError } from '../../../contract/errors';
 import type { ServerDependencies } from '../dependencies';
 import { getSubjectKeywords } from '../domain/factSubject';
 import { countSharedItems, extractKeywords } from '../domain/keywords';
+import { deleteCollection } from './deleteCollection';
 import { loadFactsById } from './factStore';
 import {
   getFactRef,
@@ -58,7 +59,7 @@ export async function deleteAllFacts(
       lastTopic: null,
     });
   });
-  await firestore.recursiveDelete(getFactsCollection(firestore, uid));
+  await deleteCollection(getFactsCollection(firestore, uid));
 }
 
 /** The corrections are part of the document. The session's facts and its talk time stay. */

@@ -14,9 +14,6 @@ import {
   type UserAndSession,
 } from './sessionStore';
 
-/** Keeps the longest possible corrections under Firestore's document limit of 1 MiB. */
-const MAX_STORED_CORRECTION_COUNT = 300;
-
 type EndRequest = Pick<
   RequestOf<'saveSummary'>,
   'sessionId' | 'durationSec' | 'openerHeard' | 'corrections'
@@ -37,13 +34,11 @@ function buildEndedSession(
     endedAt: session.startedAt + durationSec * 1000,
     state: needsSummary ? 'ending' : 'summarized',
     listedInHistory: needsSummary,
-    corrections: (needsSummary ? request.corrections : [])
-      .slice(-MAX_STORED_CORRECTION_COUNT)
-      .map(correction => ({
-        ...correction,
-        id: randomUUID(),
-        sessionId: session.id,
-      })),
+    corrections: (needsSummary ? request.corrections : []).map(correction => ({
+      ...correction,
+      id: randomUUID(),
+      sessionId: session.id,
+    })),
   };
 }
 

@@ -30,7 +30,7 @@ Write both in English for "en", and in friendly Korean (해요체) for "ko". The
 Fields of a fact:
 - "quote": the learner's words that state it, copied exactly from one learner line, mistakes included.
 - "category": "work", "likes" (dislikes too), "concerns" (current worries), "plans" (not yet happened) or "other".
-- "text": one short English statement with no date. Reuse the learner's nouns and verbs, and add no detail. Omit the subject when it is the learner: "Name is Jiho", "Works at a hospital", "Works as a nurse", "Lives in Suwon", "Likes baseball", "Does not like crowds", "Is worried about rent", "Has a job interview". Name any other subject: "Brother plays the drums".
+- "text": one short English statement about one thing, with no date. Reuse the learner's nouns and verbs, and add no detail. Omit the subject when it is the learner: "Name is Jiho", "Works at a hospital", "Works as a nurse", "Lives in Suwon", "Likes baseball", "Does not like crowds", "Is worried about rent", "Has a job interview". Name any other subject: "Brother plays the drums".
 - "datePhrase": for a plan, the learner's words for its day ("tomorrow", "next Friday"), translated if they were Korean. Never calculate a date. Otherwise null.
 - "isPastEvent": true for a single event that is over, such as the outcome of a plan. False for what stays true or is still ahead.
 - "replaces": the index of each known fact that is no longer true because of this one: a previous job or home, a plan that moved, happened or was canceled, a worry that ended. For a change, list only the new state.
