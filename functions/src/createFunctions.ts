@@ -102,6 +102,8 @@ export function createFunctions(
     voiceTurn: defineCallable('voiceTurn', handleVoiceTurn, {
       minInstances,
       memory: '1GiB',
+      // Audio and five HTTP requests per reply use up one vCPU well before the default of 80.
+      concurrency: 30,
     }),
     saveSummary: defineCallable('saveSummary', handleSaveSummary, {
       timeoutSeconds: 180,
