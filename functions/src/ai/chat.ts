@@ -2,7 +2,6 @@
  * Chat requests set no token limit or temperature, because no parameter for either is accepted by
  * every service. A timeout and `MAX_STREAM_LENGTH` bound the output instead.
  */
-import { clearTimeout, setTimeout } from 'node:timers';
 import type OpenAI from 'openai';
 import { z, type ZodType } from 'zod';
 import { callEndpoint, type AiEndpoint } from './aiEndpoint';
@@ -68,7 +67,8 @@ export async function* streamChat(
   idleTimeoutMs: number,
 ): AsyncGenerator<string> {
   const controller = new AbortController();
-  const idleTimer = setTimeout(() => controller.abort(), idleTimeoutMs);
+  const abortRequest = (): void => controller.abort();
+  let idleTimer = setTimeout(abortRequest, idleTimeoutMs);
   let output = '';
   let yieldedLength = 0;
   let isFinished = false;
@@ -86,7 +86,8 @@ export async function* streamChat(
       }
       const newText = removeReasoning(output).slice(yieldedLength);
       if (newText) {
-        idleTimer.refresh();
+        clearTimeout(idleTimer);
+        idleTimer = setTimeout(abortRequest, idleTimeoutMs);
         yieldedLength += newText.length;
         yield newText;
       }
