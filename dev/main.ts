@@ -22,8 +22,8 @@ function parseHostOption(): string | undefined {
   return host;
 }
 
-function waitForStopSignal(): Promise<unknown> {
-  return new Promise(resolve => {
+async function waitForStopSignal(): Promise<void> {
+  await new Promise(resolve => {
     for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
       process.on(signal, resolve);
     }
@@ -31,7 +31,8 @@ function waitForStopSignal(): Promise<unknown> {
 }
 
 async function runDevStack(): Promise<void> {
-  const stack = await startStack({
+  const stopSignal = waitForStopSignal();
+  const startup = startStack({
     host: parseHostOption(),
     ports: DEV_PORTS,
     dataDirectory: resolveProjectPath('.dev'),
@@ -39,12 +40,19 @@ async function runDevStack(): Promise<void> {
     watchSources: true,
     onProgress: message => console.log(`${message}…`),
   });
-  console.log(`\nDoran is ready at ${stack.previewUrl}`);
-  console.log('The server log is .dev/emulators.log. Press Ctrl-C to stop.');
 
-  await waitForStopSignal();
+  const readyStack = await Promise.race([startup, stopSignal]);
+  if (readyStack) {
+    console.log(`\nDoran is ready at ${readyStack.previewUrl}`);
+    console.log('The server log is .dev/emulators.log. Press Ctrl-C to stop.');
+    await stopSignal;
+  }
+
   console.log('\nSaving data and stopping…');
-  await stack.stop();
+  // Startup runs to its end, because half-started emulators would export incomplete data.
+  // If the signal made it fail, it has already stopped its services.
+  const stack = await startup.catch(() => null);
+  await stack?.stop();
 }
 
 runDevStack().catch(exitWithError);

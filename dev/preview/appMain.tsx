@@ -4,6 +4,7 @@ import { browserLocalPersistence } from 'firebase/auth';
 import wasmUrl from 'onnxruntime-web/ort-wasm-simd-threaded.wasm?url';
 import * as onnxRuntime from 'onnxruntime-web/wasm';
 import { createRoot } from 'react-dom/client';
+import { enableScreens } from 'react-native-screens';
 import App from '../../App';
 import { createSileroLoader } from '../../app/engine/hearing/sileroModel';
 import { createFirebaseServices } from '../../app/services/firebaseService';
@@ -35,5 +36,7 @@ const services: Services = {
   ),
 };
 
+// The default on a phone. Without it, inactive tabs stay focusable behind the active one.
+enableScreens();
 await loadFonts();
 createRoot(getElement('app')).render(<App services={services} />);

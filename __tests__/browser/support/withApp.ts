@@ -6,6 +6,9 @@ import { testStack } from './testStack';
 const STEP_TIMEOUT_MS = 60_000;
 jest.setTimeout(240_000);
 
+/** react-native-web logs this for animations that a phone runs natively. */
+const NATIVE_DRIVER_WARNING = '`useNativeDriver` is not supported';
+
 interface AppOptions extends BrowserContextOptions {
   /** A WAV file that Chromium's input device plays in a loop, instead of the scripted input. */
   microphoneFile?: string;
@@ -17,7 +20,10 @@ function recordConsoleProblems(page: Page) {
   const problems: string[] = [];
   page.on('pageerror', error => problems.push(String(error.stack)));
   page.on('console', message => {
-    if (['warning', 'error'].includes(message.type())) {
+    if (
+      ['warning', 'error'].includes(message.type()) &&
+      !message.text().includes(NATIVE_DRIVER_WARNING)
+    ) {
       problems.push(message.text());
     }
   });

@@ -4,7 +4,7 @@ import { SAMPLE_RATE_HZ } from '../../../contract/audio';
 const PROCESSOR_URL = new URL('./captureProcessor.js', import.meta.url);
 
 export interface PreviewMicrophone extends Microphone {
-  /** Mixes a WAV file into the running capture. */
+  /** Mixes a WAV file into the running capture, after any earlier one. */
   injectAudio(wav: ArrayBuffer): Promise<void>;
 }
 
@@ -13,6 +13,8 @@ interface Capture {
   /** Every source connects to this node. */
   mixer: GainNode;
   stream?: MediaStream;
+  /** The context time at which the last injected file ends. */
+  injectionEndSec: number;
 }
 
 export async function hasInputDevice(): Promise<boolean> {
@@ -45,7 +47,11 @@ export function createMicrophone(): PreviewMicrophone {
     startCapture: async onSamples => {
       stopCapture();
       const context = new AudioContext({ sampleRate: SAMPLE_RATE_HZ });
-      const capture: Capture = { context, mixer: context.createGain() };
+      const capture: Capture = {
+        context,
+        mixer: context.createGain(),
+        injectionEndSec: 0,
+      };
       activeCapture = capture;
 
       await context.audioWorklet.addModule(PROCESSOR_URL);
@@ -73,14 +79,17 @@ export function createMicrophone(): PreviewMicrophone {
       }
     },
     injectAudio: async wav => {
-      if (!activeCapture) {
+      const capture = activeCapture;
+      if (!capture) {
         throw new Error('The microphone is off. Start a session first.');
       }
-      const { context, mixer } = activeCapture;
+      const { context, mixer } = capture;
       const buffer = await context.decodeAudioData(wav);
       const source = new AudioBufferSourceNode(context, { buffer });
       source.connect(mixer);
-      source.start();
+      const startSec = Math.max(context.currentTime, capture.injectionEndSec);
+      source.start(startSec);
+      capture.injectionEndSec = startSec + buffer.duration;
     },
   };
 }
