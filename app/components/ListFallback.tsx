@@ -1,10 +1,10 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { usePalette } from '../context/theme';
 import { useAppSelector } from '../redux/hooks';
 import Button from './Button';
 import EmptyState, { type EmptyStateProps } from './EmptyState';
-import Spinner from './Spinner';
 
 interface ListFallbackProps {
   listName: 'facts' | 'history';
@@ -19,6 +19,7 @@ const ListFallback: FC<ListFallbackProps> = ({
   onRetry,
 }) => {
   const { t } = useTranslation();
+  const palette = usePalette();
   const { isLoaded, failedPage } = useAppSelector(state => state[listName]);
   const isOnline = useAppSelector(state => state.device.isOnline);
   const hasAccount = useAppSelector(state => state.account.uid !== null);
@@ -47,14 +48,16 @@ const ListFallback: FC<ListFallbackProps> = ({
     );
   }
   return (
-    <View style={styles.loading}>
-      <Spinner />
-    </View>
+    <ActivityIndicator
+      accessibilityLabel={t('common.loading')}
+      color={palette.accent}
+      style={styles.loading}
+    />
   );
 };
 
 const styles = StyleSheet.create({
-  loading: { flexGrow: 1, justifyContent: 'center' },
+  loading: { flexGrow: 1 },
 });
 
 export default ListFallback;

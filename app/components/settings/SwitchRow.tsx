@@ -33,7 +33,7 @@ const SwitchRow: FC<SwitchRowProps> = ({
       </Pressable>
       <View>
         <Switch
-          aria-label={label}
+          accessibilityLabel={label}
           value={isChecked}
           onValueChange={onChange}
           thumbColor={palette.onButton}
