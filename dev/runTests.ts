@@ -6,6 +6,7 @@ import { exitWithError } from './stack/startupError';
 
 async function runTests(): Promise<void> {
   const stack = await startStack({
+    warmSessionCount: 3,
     onProgress: message => console.log(`${message}…`),
   });
   const jestProcess = spawn(

@@ -33,6 +33,8 @@ export interface StackOptions {
   preview?: boolean;
   /** Reloads the preview and the functions when their source changes. */
   watchSources?: boolean;
+  /** How many concurrent sessions the functions are warmed for. Defaults to 1. */
+  warmSessionCount?: number;
   onProgress?: (message: string) => void;
 }
 
@@ -57,6 +59,7 @@ export async function startStack({
   functionsEnv = {},
   preview = true,
   watchSources = false,
+  warmSessionCount = 1,
   onProgress,
   ...options
 }: StackOptions = {}): Promise<Stack> {
@@ -117,7 +120,7 @@ export async function startStack({
     );
 
     onProgress?.('Warming up the functions');
-    await warmFunctions(address, logPath);
+    await warmFunctions(address, warmSessionCount, logPath);
   } catch (error) {
     // The temporary directory stays, because the error may point to the log in it.
     await stopServices();

@@ -2,23 +2,29 @@ import type { CallableName } from '../../contract/callables';
 import { getFunctionsUrl, type StackAddress } from '../stackAddress';
 import { StartupError } from './startupError';
 
-/** The emulator starts a process for each overlapping call, and a turn overlaps up to three. */
 const SESSION_CALLS: CallableName[] = [
   'ensureUser',
   'startSession',
   'voiceTurn',
-  'voiceTurn',
-  'voiceTurn',
   'saveSummary',
 ];
+/** A turn with pauses has up to three calls in flight. */
+const OVERLAPPING_TURN_CALLS: CallableName[] = ['voiceTurn', 'voiceTurn'];
 
-/** Starts the function processes of one session, with unauthenticated calls that change nothing. */
+/**
+ * The emulator starts a process for each overlapping call, which takes seconds. This starts them
+ * for `sessionCount` concurrent sessions, with unauthenticated calls that change nothing.
+ */
 export async function warmFunctions(
   address: StackAddress,
+  sessionCount: number,
   logPath: string,
 ): Promise<void> {
+  const calls = Array.from({ length: sessionCount }, () => SESSION_CALLS)
+    .flat()
+    .concat(OVERLAPPING_TURN_CALLS);
   await Promise.all(
-    SESSION_CALLS.map(async name => {
+    calls.map(async name => {
       const { status } = await fetch(`${getFunctionsUrl(address)}/${name}`, {
         method: 'POST',
         headers: { 'Content-Type': 'application/json' },

@@ -1,6 +1,9 @@
 import type { FrameLocator, Page } from 'playwright-core';
 import { MIN_SUMMARIZED_SESSION_SEC } from '../../../contract/limits';
 
+/** The default, every animation frame, keeps the renderer busy. */
+const POLL_OPTIONS = { polling: 100 };
+
 export function getButton(scope: Page | FrameLocator, name: string | RegExp) {
   return scope.getByRole('button', { name, exact: true });
 }
@@ -32,16 +35,20 @@ export function readSubtitles(
 
 /** Waits until the newest line is the companion's and has been played to its end. */
 export async function waitForCompanion(page: Page) {
-  await page.waitForFunction(() => {
-    const newestLine = document.querySelector<HTMLElement>(
-      '[data-testid=line-user], [data-testid=line-companion]',
-    );
-    const status = document.querySelector('[data-testid=session-status]');
-    return (
-      newestLine?.dataset.testid === 'line-companion' &&
-      status?.textContent === 'Listening…'
-    );
-  });
+  await page.waitForFunction(
+    () => {
+      const newestLine = document.querySelector<HTMLElement>(
+        '[data-testid=line-user], [data-testid=line-companion]',
+      );
+      const status = document.querySelector('[data-testid=session-status]');
+      return (
+        newestLine?.dataset.testid === 'line-companion' &&
+        status?.textContent === 'Listening…'
+      );
+    },
+    null,
+    POLL_OPTIONS,
+  );
 }
 
 /** Runs `produceSpeech`, then waits for its line and for the end of the reply. */
@@ -60,11 +67,15 @@ export async function startSession(page: Page) {
 }
 
 export async function waitForElapsedTime(page: Page, minElapsedSec: number) {
-  await page.waitForFunction(thresholdSec => {
-    const timer = document.querySelector('[data-testid=session-timer]');
-    const [, minutes, seconds] = /(\d+):(\d+)/.exec(timer.textContent);
-    return Number(minutes) * 60 + Number(seconds) >= thresholdSec;
-  }, minElapsedSec);
+  await page.waitForFunction(
+    thresholdSec => {
+      const timer = document.querySelector('[data-testid=session-timer]');
+      const [, minutes, seconds] = /(\d+):(\d+)/.exec(timer.textContent);
+      return Number(minutes) * 60 + Number(seconds) >= thresholdSec;
+    },
+    minElapsedSec,
+    POLL_OPTIONS,
+  );
 }
 
 /** Taps End and waits on Session summary until the session is saved. */

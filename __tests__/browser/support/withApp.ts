@@ -30,6 +30,18 @@ function recordConsoleProblems(page: Page) {
   return problems;
 }
 
+let lastLaunch: Promise<unknown> = Promise.resolve();
+
+/** Concurrent tests launch one at a time, so that their first calls do not all overlap. */
+function launchApp(page: Page) {
+  const launch = lastLaunch.then(async () => {
+    await page.goto(testStack.previewUrl);
+    await page.locator('#app > *').first().waitFor();
+  });
+  lastLaunch = Promise.allSettled([launch]);
+  return launch;
+}
+
 /**
  * Returns a test function that runs `runTest` on a fresh install in a browser of its own.
  * The test also fails if the page logs a warning or an error.
@@ -63,7 +75,7 @@ export function withApp(
       if (initScript) {
         await page.addInitScript(initScript);
       }
-      await page.goto(testStack.previewUrl);
+      await launchApp(page);
       await runTest(page);
     } catch (error) {
       const screen = await page.locator('body').ariaSnapshot();
