@@ -12,7 +12,7 @@ import {
 } from '../support/callFunction';
 import { setUpSampleServer } from '../support/sampleServer';
 import { createLearner, readLearnerDocuments } from '../support/serverHarness';
-import { SAMPLE, storeSampleLearner } from '../support/storedServerSample';
+import { SAMPLE } from '../support/storedServerSample';
 
 const VALID_REQUESTS = createValidRequests();
 

@@ -1,4 +1,8 @@
-import type { Firestore } from 'firebase-admin/firestore';
+import { randomUUID } from 'node:crypto';
+import type {
+  Firestore,
+  QueryDocumentSnapshot,
+} from 'firebase-admin/firestore';
 import { GENERAL_TOPIC, type Nudge, type Topic } from '../../../contract/nudge';
 import type { ServerDependencies } from '../dependencies';
 import { selectFollowUp } from '../domain/followUp';
@@ -8,12 +12,11 @@ import { NUDGE_TEXT } from '../domain/nudgeText';
 import { getErrorFields } from '../errorFields';
 import { loadFollowUpCandidates } from '../store/factStore';
 import {
-  createNudge,
-  listDueUids,
+  commitNudgeCheck,
+  listDueUsers,
   recordDelivery,
-  setNudgeCheckTime,
 } from '../store/nudgeStore';
-import { loadUser, type StoredUser } from '../store/userStore';
+import { storedUserSchema, type StoredUser } from '../store/userStore';
 
 /** Keeps a nudge under 10 reads. The opener checks the topic again, against more facts. */
 const CANDIDATES_PER_QUERY = 2;
@@ -24,15 +27,15 @@ export async function sendNudges(
 ): Promise<{ learnerCount: number }> {
   const { firestore, clock, logger } = dependencies;
   let learnerCount = 0;
-  for await (const uids of listDueUids(firestore, clock.getEpochMs())) {
+  for await (const snapshots of listDueUsers(firestore, clock.getEpochMs())) {
     await Promise.all(
-      uids.map(uid =>
-        nudgeLearner(dependencies, uid).catch(error =>
+      snapshots.map(snapshot =>
+        nudgeLearner(dependencies, snapshot).catch(error =>
           logger.warn('nudgeFailed', getErrorFields(error)),
         ),
       ),
     );
-    learnerCount += uids.length;
+    learnerCount += snapshots.length;
   }
   return { learnerCount };
 }
@@ -40,10 +43,11 @@ export async function sendNudges(
 /** The nudge is committed before it is sent, so a crash can lose a notification but not repeat it. */
 async function nudgeLearner(
   dependencies: ServerDependencies,
-  uid: string,
+  snapshot: QueryDocumentSnapshot,
 ): Promise<void> {
   const { firestore, nudgeDelivery } = dependencies;
-  const { user, nudge } = await createNudgeIfDue(dependencies, uid);
+  const user = storedUserSchema.parse(snapshot.data());
+  const nudge = await createNudgeIfDue(dependencies, snapshot, user);
   if (!nudge || !nudgeDelivery || !user.pushToken) {
     return;
   }
@@ -60,24 +64,24 @@ async function nudgeLearner(
   await recordDelivery(firestore, nudge, 'sent');
 }
 
-function createNudgeIfDue(
+async function createNudgeIfDue(
   { firestore, clock }: ServerDependencies,
-  uid: string,
-): Promise<{ user: StoredUser; nudge: Nudge | null }> {
-  return firestore.runTransaction(async transaction => {
-    const user = await loadUser(firestore, uid, transaction);
-    const nowMs = clock.getEpochMs();
-    const { isDue, nextCheckAtMs } = decideNudge(user, nowMs);
-    setNudgeCheckTime(firestore, transaction, uid, nextCheckAtMs);
-    if (!isDue) {
-      return { user, nudge: null };
-    }
-    const topic = await selectTopic(firestore, user, nowMs);
-    return {
-      user,
-      nudge: createNudge(firestore, transaction, user, topic, nowMs),
-    };
-  });
+  snapshot: QueryDocumentSnapshot,
+  user: StoredUser,
+): Promise<Nudge | null> {
+  const nowMs = clock.getEpochMs();
+  const { isDue, nextCheckAtMs } = decideNudge(user, nowMs);
+  const nudge: Nudge | null = isDue
+    ? {
+        id: randomUUID(),
+        userId: user.id,
+        scheduledFor: nowMs,
+        topic: await selectTopic(firestore, user, nowMs),
+        status: 'scheduled',
+      }
+    : null;
+  const isCommitted = await commitNudgeCheck(snapshot, nextCheckAtMs, nudge);
+  return isCommitted ? nudge : null;
 }
 
 async function selectTopic(

@@ -1,75 +1,77 @@
-import { randomUUID } from 'node:crypto';
 import {
+  GrpcStatus,
   Timestamp,
   type Firestore,
+  type QueryDocumentSnapshot,
   type Transaction,
 } from 'firebase-admin/firestore';
 import type { RequestOf } from '../../../contract/callables';
-import type { Nudge, Topic } from '../../../contract/nudge';
+import type { Nudge } from '../../../contract/nudge';
 import { getLocalDate } from '../domain/localDate';
 import { incrementUnopenedCount } from '../domain/nudgeSchedule';
+import { getErrorCode } from '../errorFields';
 import { getNudgeRef, getUserRef, getUsersCollection } from './paths';
 import { loadUser, type StoredUser } from './userStore';
 
-const DUE_PAGE_SIZE = 200;
+const DUE_PAGE_SIZE = 100;
 
-/** Yields the uids whose `nudgeCheckAt` has passed, a page at a time. */
-export async function* listDueUids(
+/** Yields the user documents whose `nudgeCheckAt` has passed, a page at a time. */
+export async function* listDueUsers(
   firestore: Firestore,
   nowMs: number,
-): AsyncGenerator<string[]> {
+): AsyncGenerator<QueryDocumentSnapshot[]> {
   const query = getUsersCollection(firestore)
     .where('nudgeCheckAt', '<=', Timestamp.fromMillis(nowMs))
     .orderBy('nudgeCheckAt')
-    .select('nudgeCheckAt')
     .limit(DUE_PAGE_SIZE);
   let page = await query.get();
   while (!page.empty) {
-    yield page.docs.map(snapshot => snapshot.id);
+    yield page.docs;
     page = await query.startAfter(page.docs.at(-1)).get();
   }
 }
 
-export function setNudgeCheckTime(
-  firestore: Firestore,
-  transaction: Transaction,
-  uid: string,
-  checkAtMs: number | null,
-): void {
-  transaction.update(getUserRef(firestore, uid), {
-    nudgeCheckAt: checkAtMs === null ? null : Timestamp.fromMillis(checkAtMs),
-  });
-}
-
-/** Creates a nudge and makes it the one that Home shows. */
-export function createNudge(
-  firestore: Firestore,
-  transaction: Transaction,
-  user: StoredUser,
-  topic: Topic,
-  nowMs: number,
-): Nudge {
-  const nudge: Nudge = {
-    id: randomUUID(),
-    userId: user.id,
-    scheduledFor: nowMs,
-    topic,
-    status: 'scheduled',
-  };
-  const scheduledFor = Timestamp.fromMillis(nowMs);
-  transaction.create(getNudgeRef(firestore, user.id, nudge.id), {
-    ...nudge,
-    scheduledFor,
-  });
-  transaction.update(getUserRef(firestore, user.id), {
-    lastNudgeAt: scheduledFor,
-    pendingNudge: {
-      id: nudge.id,
-      topic,
-      localDate: getLocalDate(nowMs, user.timezone),
-    },
-  });
-  return nudge;
+/**
+ * Schedules the next check, and stores `nudge` as the one that Home shows. Writes nothing and
+ * resolves with false if another run, a session or a deletion has changed the user since the snapshot.
+ */
+export async function commitNudgeCheck(
+  userSnapshot: QueryDocumentSnapshot,
+  nextCheckAtMs: number | null,
+  nudge: Nudge | null,
+): Promise<boolean> {
+  const { ref, updateTime } = userSnapshot;
+  const nudgeCheckAt =
+    nextCheckAtMs === null ? null : Timestamp.fromMillis(nextCheckAtMs);
+  const batch = ref.firestore
+    .batch()
+    .update(ref, { nudgeCheckAt }, { lastUpdateTime: updateTime });
+  if (nudge) {
+    const { id, topic } = nudge;
+    const scheduledFor = Timestamp.fromMillis(nudge.scheduledFor);
+    const localDate = getLocalDate(
+      nudge.scheduledFor,
+      userSnapshot.get('timezone'),
+    );
+    batch
+      .create(getNudgeRef(ref.firestore, ref.id, id), {
+        ...nudge,
+        scheduledFor,
+      })
+      .update(ref, {
+        lastNudgeAt: scheduledFor,
+        pendingNudge: { id, topic, localDate },
+      });
+  }
+  try {
+    await batch.commit();
+    return true;
+  } catch (error) {
+    if (getErrorCode(error) === GrpcStatus.FAILED_PRECONDITION) {
+      return false;
+    }
+    throw error;
+  }
 }
 
 /** Only a nudge that was sent counts as unopened. */
