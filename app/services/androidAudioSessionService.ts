@@ -5,6 +5,11 @@ import type {
   AudioSessionEvent,
   NotificationLabels,
 } from '../engine/ports';
+import {
+  chooseDeviceType,
+  DEVICE_TYPES,
+  getRoute,
+} from './androidOutputDevices';
 import type {
   NotificationContent,
   Spec,
@@ -13,21 +18,6 @@ import type {
 type SessionStatus = Parameters<AudioSession['updateStatus']>[0];
 
 const HEADLESS_TASK_KEY = 'DoranSession';
-
-/** Values of `AudioDeviceInfo.TYPE_*`. */
-const BUILTIN_SPEAKER_TYPE = 2;
-const HEADSET_TYPES_BY_PRIORITY = [
-  3, // TYPE_WIRED_HEADSET
-  4, // TYPE_WIRED_HEADPHONES
-  22, // TYPE_USB_HEADSET
-  26, // TYPE_BLE_HEADSET
-  7, // TYPE_BLUETOOTH_SCO
-  23, // TYPE_HEARING_AID
-];
-
-function getRoute(deviceType: number): AudioRoute {
-  return deviceType === BUILTIN_SPEAKER_TYPE ? 'loudspeaker' : 'headset';
-}
 
 function createNotification(
   labels: NotificationLabels,
@@ -141,6 +131,12 @@ export class AndroidAudioSession implements AudioSession {
       case 'devicesChanged':
         void this.updateRoute();
         break;
+      case 'bluetoothScoDisconnected':
+        // A headset's hang-up button closes the link, and Android falls back to the earpiece.
+        if (this.selectedDeviceType === DEVICE_TYPES.bluetoothSco) {
+          this.selectDevice(DEVICE_TYPES.bluetoothSco);
+        }
+        break;
       case 'taskRemoved':
         this.client?.onEvent({ type: 'suspensionImminent' });
         break;
@@ -170,11 +166,7 @@ export class AndroidAudioSession implements AudioSession {
   }
 
   private async findPreferredDeviceType(): Promise<number> {
-    const availableTypes = await this.nativeModule.listOutputDeviceTypes();
-    return (
-      HEADSET_TYPES_BY_PRIORITY.find(type => availableTypes.includes(type)) ??
-      BUILTIN_SPEAKER_TYPE
-    );
+    return chooseDeviceType(await this.nativeModule.listOutputDeviceTypes());
   }
 
   private selectDevice(deviceType: number): void {

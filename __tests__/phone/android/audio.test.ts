@@ -1,5 +1,5 @@
 import type { FakeAndroid } from '../support/fakeAndroid';
-import { startLockedSession } from '../support/phoneSession';
+import { createPhoneSession, startLockedSession } from '../support/phoneSession';
 
 describe('audio on Android', () => {
   it('captures from VOICE_COMMUNICATION, which cancels echo', async () => {
@@ -41,5 +41,45 @@ describe('audio on Android', () => {
 
     expect(getSnapshot().pauseReason).toBe('interruption');
     expect(phone.listHeldResources()).not.toContain('route');
+  });
+});
+
+describe('the Bluetooth voice link', () => {
+  it("reopens after the headset's hang-up button closes it", async () => {
+    const { phone } = await startLockedSession<FakeAndroid>();
+
+    phone.disconnectSco();
+
+    expect(phone.getOutput()).toBe('earbuds');
+  });
+
+  it('stays closed while a call rings', async () => {
+    const { phone } = await startLockedSession();
+
+    phone.startRinging();
+
+    expect(phone.listHeldResources()).not.toContain('route');
+  });
+});
+
+describe('a paired watch', () => {
+  it('does not replace the loudspeaker', async () => {
+    const { phone, tapStart, advanceSeconds } = createPhoneSession<FakeAndroid>();
+    phone.hasWatch = true;
+
+    tapStart();
+    await advanceSeconds(1);
+
+    expect(phone.getOutput()).toBe('loudspeaker');
+  });
+
+  it('does not prevent the pause when the earbuds disconnect', async () => {
+    const { phone, advanceSeconds, getSnapshot } = await startLockedSession<FakeAndroid>();
+    phone.hasWatch = true;
+
+    phone.setEarbudsConnected(false);
+    await advanceSeconds(1);
+
+    expect(getSnapshot().pauseReason).toBe('headsetDisconnected');
   });
 });

@@ -8,6 +8,7 @@ import { FakePhone, type Output } from './fakePhone';
 const EARPIECE = 1;
 const SPEAKER = 2;
 const BLUETOOTH_SCO = 7;
+const BLUETOOTH_A2DP = 8;
 const OUTPUT_BY_DEVICE_TYPE: Record<number, Output> = {
   [EARPIECE]: 'earpiece',
   [SPEAKER]: 'loudspeaker',
@@ -16,6 +17,7 @@ const OUTPUT_BY_DEVICE_TYPE: Record<number, Output> = {
 
 export class FakeAndroid extends FakePhone {
   notification: NotificationContent | null = null;
+  hasWatch = false;
   /** Emits an `onEvent` of the app's module. */
   emitEvent: (name: string) => void = () => {};
   private service: 'stopped' | 'starting' | 'foreground' = 'stopped';
@@ -46,12 +48,11 @@ export class FakeAndroid extends FakePhone {
         this.hasFocusRequest = false;
         this.deviceType = EARPIECE;
       },
-      listOutputDeviceTypes: async () =>
-        this.hasEarbuds
-          ? [EARPIECE, SPEAKER, BLUETOOTH_SCO]
-          : [EARPIECE, SPEAKER],
+      listOutputDeviceTypes: async () => this.listDeviceTypes(),
       selectOutputDevice: deviceType => {
-        this.deviceType = deviceType;
+        if (this.listDeviceTypes().includes(deviceType)) {
+          this.deviceType = deviceType;
+        }
       },
       getAssetPath: async fileName => `/data/no_backup/${fileName}`,
     };
@@ -86,6 +87,7 @@ export class FakeAndroid extends FakePhone {
   startRinging() {
     this.isRinging = true;
     this.emitEvent('focusLostTransiently');
+    this.disconnectSco();
   }
 
   declineCall() {
@@ -93,6 +95,14 @@ export class FakeAndroid extends FakePhone {
     // The call has replaced the audio mode, and with it the app's route.
     this.deviceType = EARPIECE;
     this.emitEvent('focusGained');
+  }
+
+  /** Closes the Bluetooth voice link, as a call or a headset's hang-up button does. */
+  disconnectSco() {
+    if (this.deviceType === BLUETOOTH_SCO) {
+      this.deviceType = EARPIECE;
+      this.emitEvent('bluetoothScoDisconnected');
+    }
   }
 
   protected listPlatformResources() {
@@ -107,12 +117,21 @@ export class FakeAndroid extends FakePhone {
   protected reportRouteChange() {
     // The worst case: the route change also invalidates the running recorder.
     this.capture.injectFault('noFrames');
-    if (!this.hasEarbuds && this.deviceType === BLUETOOTH_SCO) {
-      this.deviceType = EARPIECE;
+    if (!this.hasEarbuds) {
+      this.disconnectSco();
     }
     if (this.hasFocusRequest) {
       this.emitEvent('devicesChanged');
     }
+  }
+
+  private listDeviceTypes() {
+    return [
+      EARPIECE,
+      SPEAKER,
+      ...(this.hasEarbuds || this.hasWatch ? [BLUETOOTH_SCO] : []),
+      ...(this.hasEarbuds ? [BLUETOOTH_A2DP] : []),
+    ];
   }
 
   private postToMainThread(callback: () => void) {

@@ -28,8 +28,9 @@ export interface Spec extends TurboModule {
   /** Copies a packaged asset to a file and resolves with its path. */
   getAssetPath(fileName: string): Promise<string>;
   /**
-   * `focusGained`, `focusLost`, `focusLostTransiently`, `devicesChanged`, `serviceRefused`,
-   * `taskRemoved`, `muteToggleRequested` or `endRequested`.
+   * `focusGained`, `focusLost`, `focusLostTransiently`, `devicesChanged`,
+   * `bluetoothScoDisconnected`, `serviceRefused`, `taskRemoved`, `muteToggleRequested` or
+   * `endRequested`.
    */
   readonly onEvent: CodegenTypes.EventEmitter<string>;
 }
