@@ -4,6 +4,7 @@ import type {
   AudioSessionEvent,
   CancelTimer,
   Clock,
+  Cue,
   NotificationLabels,
 } from '../engine/ports';
 import type { Spec } from './specs/NativePlatformAudioIOS';
@@ -31,7 +32,7 @@ function getRoute(portType: string): AudioRoute {
 /** Running capture keeps the app alive. A background task covers each period without capture. */
 export class IosAudioSession implements AudioSession {
   /** True from an interruption or a reset until the audio is reacquired or released. */
-  isInterrupted = false;
+  private isInterrupted = false;
   /** Set from `activate` until `releaseAudio`. */
   private onEvent: ((event: AudioSessionEvent) => void) | null = null;
   private cancelTimer: CancelTimer | null = null;
@@ -69,6 +70,19 @@ export class IosAudioSession implements AudioSession {
       );
     }
     return getRoute(portType);
+  }
+
+  /** Rejects if `cue` must not play. `AVAudioPlayer` activates the audio session when it loads. */
+  async prepareForCue(cue: Cue): Promise<void> {
+    if (!this.isInterrupted) {
+      return;
+    }
+    // After an activation, iOS may not report the end of the interruption.
+    if (cue !== 'end') {
+      throw new Error(`Cue "${cue}" cannot play during an interruption`);
+    }
+    // A mixable session leaves the interrupting app playing.
+    await this.acquireAudio({ exclusive: false });
   }
 
   /** iOS has no ongoing notification to update. */

@@ -1,6 +1,7 @@
 import Sound from 'react-native-sound';
 import type { AudioClip } from '../../contract/audio';
 import type { ClipPlayer, Speaker } from '../engine/ports';
+import type { IosAudioSession } from './iosAudioSessionService';
 
 function createClipPlayer(sound: Sound): ClipPlayer {
   let resolvePlayback: (() => void) | null = null;
@@ -53,16 +54,11 @@ export function createAndroidSpeaker(): Speaker {
   };
 }
 
-export function createIosSpeaker(audioSession: {
-  readonly isInterrupted: boolean;
-}): Speaker {
+export function createIosSpeaker(audioSession: IosAudioSession): Speaker {
   return {
     loadClip,
     loadCue: async cue => {
-      // AVAudioPlayer activates the audio session, which would cut off the interrupting app.
-      if (audioSession.isInterrupted) {
-        throw new Error(`Cue "${cue}" cannot load during an interruption`);
-      }
+      await audioSession.prepareForCue(cue);
       return loadSound(`${Sound.MAIN_BUNDLE}/cue_${cue}.wav`);
     },
   };

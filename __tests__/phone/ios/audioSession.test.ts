@@ -48,6 +48,17 @@ describe('an interruption on iOS', () => {
     expect(phone.listHeldResources()).not.toContain('audioSession');
   });
 
+  it('mixes the end cue with the interrupting app if the session ends first', async () => {
+    const { phone, advanceSeconds } = await startLockedSession<FakeIos>();
+
+    phone.beginInterruption();
+    await advanceSeconds(60);
+
+    expect(phone.playback.playedCues).toEqual(['end']);
+    expect(phone.isSessionExclusive).toBe(false);
+    expect(phone.listHeldResources()).toEqual([]);
+  });
+
   it('ends its background task after capture has resumed', async () => {
     const { phone, advanceSeconds } = await startLockedSession();
     phone.startRinging();

@@ -6,6 +6,8 @@ const BACKGROUND_TIME_MS = 30_000;
 export class FakeIos extends FakePhone {
   /** Emits an `onRouteChange` of the app's module. */
   emitRouteChange: (portType: string) => void = () => {};
+  /** The argument of the latest successful `acquireAudio`. */
+  isSessionExclusive = false;
   private emitEvent: (name: string) => void = () => {};
   private isSessionActive = false;
   private mayResumeCapture = false;
@@ -28,6 +30,7 @@ export class FakeIos extends FakePhone {
           throw new Error('AVAudioSessionErrorCodeCannotInterruptOthers');
         }
         this.isSessionActive = true;
+        this.isSessionExclusive = exclusive;
         return this.getPortType();
       },
       releaseAudio: () => {
