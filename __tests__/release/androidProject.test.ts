@@ -111,6 +111,12 @@ describe('the Android build', () => {
     );
   });
 
+  it('bundles a release with the configuration that checks the Firebase settings', () => {
+    expect(buildScript).toContain(
+      'bundleConfig = file("../../metro.release.config.js")',
+    );
+  });
+
   it('signs only debug builds with the debug key', () => {
     expect(
       buildScript.match(/\w+(?= \{\s+signingConfig signingConfigs.debug)/g),

@@ -133,6 +133,13 @@ describe('the Xcode project', () => {
     expect(project.getBuildProperty('ENTRY_FILE', 'Release')).toBeUndefined();
   });
 
+  it('checks the Firebase settings in the Release configuration only', () => {
+    expect(project.getBuildProperty('BUNDLE_CONFIG', 'Release')).toBe(
+      'metro.release.config.js',
+    );
+    expect(project.getBuildProperty('BUNDLE_CONFIG', 'Debug')).toBeUndefined();
+  });
+
   it('has an app icon that the App Store accepts', async () => {
     const iconPath = resolveProjectPath(
       'ios/Doran/Images.xcassets/AppIcon.appiconset/icon.png',
