@@ -31,7 +31,7 @@ type Ending = 'complete' | 'ambiguous' | 'incomplete' | 'waitRequest';
 
 const TIMEOUTS_MS: Record<Ending, Record<Level, number>> = {
   // Shorter than a reply takes to arrive, so it delays only an unusually fast one.
-  complete: { beginner: 700, intermediate: 700, advanced: 700 },
+  complete: { beginner: 550, intermediate: 550, advanced: 550 },
   ambiguous: { beginner: 2_600, intermediate: 1_800, advanced: 1_600 },
   incomplete: { beginner: 3_000, intermediate: 2_800, advanced: 2_600 },
   waitRequest: { beginner: 10_000, intermediate: 10_000, advanced: 10_000 },
@@ -39,6 +39,8 @@ const TIMEOUTS_MS: Record<Ending, Record<Level, number>> = {
 
 /** A question is looked for in this many final words, the length of one spoken clause. */
 const CLAUSE_WORD_COUNT = 9;
+/** Fillers are counted in this many final words. */
+const PHRASE_WORD_COUNT = 6;
 
 function isInClass(
   word: string | undefined,
@@ -95,6 +97,15 @@ function endsWithBareSubject(words: string[]): boolean {
   );
 }
 
+/** A repeated last word or a cluster of fillers shows a learner who is searching for words. */
+function endsWithWordSearch(words: string[]): boolean {
+  if (isInClass(words.at(-1), RESPONSE_WORDS)) {
+    return false;
+  }
+  const fillers = words.slice(-PHRASE_WORD_COUNT).filter(isFiller);
+  return words.at(-1) === words.at(-2) || fillers.length > 1;
+}
+
 function classifyEnding(text: string): Ending {
   const words = splitWords(text);
   const lastWord = words.at(-1);
@@ -128,7 +139,7 @@ function classifyEnding(text: string): Ending {
   ) {
     return endsWithOpenQuestion(words) ? 'complete' : 'ambiguous';
   }
-  return 'complete';
+  return endsWithWordSearch(words) ? 'ambiguous' : 'complete';
 }
 
 /** True if `text` reads as a finished turn, so that a speculative reply is worth its cost. */

@@ -91,9 +91,9 @@ export const PERSONAL_PRONOUNS = createWordSet(`
   i you he she it we they that there
 `);
 
-/** The words that open a short answer. */
+/** Words that answer by themselves. */
 export const RESPONSE_WORDS = createWordSet(`
-  yes yeah no sure course okay ok
+  yes yeah no sure course okay ok right sorry thanks bye
 `);
 
 /** Set phrases that are complete although their last word is in an open class. */

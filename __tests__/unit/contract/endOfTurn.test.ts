@@ -23,6 +23,8 @@ describe('a finished turn gets a speculative reply and a timeout under 1 s', () 
     'What is that?',
     'What?',
     'Sometimes.',
+    'Bye bye!',
+    'Um, pizza.',
     'I live with my wife and my son.',
     "I can't wait!",
     'We had to wait a minute.',
@@ -69,15 +71,19 @@ describe('a turn that trails off gets no speculative reply and 3 s for a beginne
 });
 
 describe('an ambiguous ending gets a timeout between the two', () => {
-  test.each(['I heard that', 'On weekends I usually', 'Well', '우리 팀장이'])(
-    '%s',
-    text => {
-      const timeoutMs = getEndOfTurnTimeoutMs(text, 'intermediate');
+  test.each([
+    'I heard that',
+    'On weekends I usually',
+    'Well',
+    'I watched movie, movie',
+    'Um, I like, uh, spicy',
+    '우리 팀장이',
+  ])('%s', text => {
+    const timeoutMs = getEndOfTurnTimeoutMs(text, 'intermediate');
 
-      expect(timeoutMs).toBeGreaterThan(1000);
-      expect(timeoutMs).toBeLessThan(2500);
-    },
-  );
+    expect(timeoutMs).toBeGreaterThan(1000);
+    expect(timeoutMs).toBeLessThan(2500);
+  });
 });
 
 describe('a request for time gets 10 s', () => {

@@ -1,6 +1,6 @@
 import { SAMPLE_RATE_HZ } from '../../../contract/audio';
 
-/** The frame length that Silero v5 requires at 16 kHz. */
+/** The frame length that Silero requires at 16 kHz. */
 export const FRAME_SAMPLE_COUNT = 512;
 export const FRAME_MS = (FRAME_SAMPLE_COUNT / SAMPLE_RATE_HZ) * 1000;
 export const PCM_FULL_SCALE = 32_768;
@@ -34,10 +34,17 @@ export function createFrameSplitter(): (samples: Int16Array) => Int16Array[] {
   };
 }
 
+export function calculateRms(samples: Int16Array): number {
+  const sumOfSquares = samples.reduce(
+    (total, sample) => total + sample ** 2,
+    0,
+  );
+  return Math.sqrt(sumOfSquares / samples.length);
+}
+
 /** Returns the frame's RMS level on a logarithmic scale from 0 to 1. */
 export function measureLevel(frame: Int16Array): number {
-  const sumOfSquares = frame.reduce((total, sample) => total + sample ** 2, 0);
-  const rms = Math.sqrt(sumOfSquares / frame.length) / PCM_FULL_SCALE;
+  const rms = calculateRms(frame) / PCM_FULL_SCALE;
   const level =
     (20 * Math.log10(rms) - SILENT_DBFS) / (LOUD_DBFS - SILENT_DBFS);
   return Math.min(1, Math.max(0, level));

@@ -7,7 +7,7 @@ import { SAMPLE_RATE_HZ } from '../../../contract/audio';
 import type { VadModel } from '../ports';
 import { FRAME_SAMPLE_COUNT, PCM_FULL_SCALE } from './frames';
 
-/** Silero v5 expects each frame to be preceded by the end of the previous one. */
+/** Silero expects each frame to be preceded by the end of the previous one. */
 const CONTEXT_SAMPLE_COUNT = 64;
 const INPUT_SAMPLE_COUNT = CONTEXT_SAMPLE_COUNT + FRAME_SAMPLE_COUNT;
 const STATE_SHAPE = [2, 1, 128];

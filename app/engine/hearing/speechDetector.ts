@@ -1,14 +1,21 @@
 import { concatSamples, FRAME_MS } from './frames';
 
-/** Speech starts at this probability and lasts until it falls below the lower one. */
-const SPEECH_THRESHOLD = 0.5;
-const SILENCE_THRESHOLD = 0.35;
-/** 96 ms: longer than a click, shorter than a quick "no". */
-const START_FRAME_COUNT = 3;
-/** 160 ms: work on a reply starts here. `getEndOfTurnTimeoutMs` decides when it is heard. */
-const PAUSE_FRAME_COUNT = 5;
-/** 320 ms before the onset, because the model misses soft first consonants. */
-const PRE_ROLL_FRAME_COUNT = 10;
+/** Before speech, each frame adds its probability minus this value to the start score. */
+const NEUTRAL_PROBABILITY = 0.5;
+/** Four to five confident frames. A quick "no" reaches it, and a click or most coughs do not. */
+const START_SCORE = 1.95;
+/** Two confident frames. Just after a pause, more speech is likely and a reply is about to play. */
+const RESUME_SCORE = 0.75;
+const RESUME_WINDOW_MS = 1_000;
+/** During speech, a frame below this probability is silent. It is low to keep soft word endings. */
+const SILENCE_PROBABILITY = 0.25;
+/**
+ * With the model's own lag, about 190 ms after the last sample. Work on a reply starts here, and
+ * `getEndOfTurnTimeoutMs` decides when it is heard.
+ */
+const PAUSE_FRAME_COUNT = 4;
+/** 384 ms before the onset, because the model misses soft first consonants. */
+const PRE_ROLL_FRAME_COUNT = 12;
 /** A longer segment is cut at the next gap between words, so its text is ready early. */
 const LONG_SEGMENT_MS = 6_000;
 /** A segment with no gap at all is cut here, well below `MAX_AUDIO_SEC`. */
@@ -21,12 +28,12 @@ export type SpeechEvent =
   | { type: 'speechContinued'; samples: Int16Array }
   | { type: 'speechPaused'; samples: Int16Array; silenceMs: number };
 
-type DetectorState = 'silent' | 'starting' | 'speaking' | 'stopping';
-
 /** Turns per-frame speech probabilities into segments. It counts frames and has no timer. */
 export class SpeechDetector {
-  private state: DetectorState = 'silent';
-  private framesInState = 0;
+  private isInSpeech = false;
+  private startScore = 0;
+  /** Time since the last frame of detected speech. */
+  private silenceMs = Infinity;
   private frames: Int16Array[] = [];
 
   processFrame(
@@ -35,51 +42,52 @@ export class SpeechDetector {
     maxSegmentMs = MAX_SEGMENT_MS,
   ): SpeechEvent | null {
     this.frames.push(frame);
-    const threshold =
-      this.state === 'silent' ? SPEECH_THRESHOLD : SILENCE_THRESHOLD;
-    const isSpeech = probability >= threshold;
-    return this.isInSpeech()
-      ? this.detectPause(isSpeech, maxSegmentMs)
-      : this.detectStart(isSpeech);
+    return this.isInSpeech
+      ? this.detectPause(probability, maxSegmentMs)
+      : this.detectStart(probability);
   }
 
   /** Ends the open segment, if any, and drops all buffered audio. */
   flushSegment(): SpeechEvent | null {
-    const wasInSpeech = this.isInSpeech();
-    const silenceMs =
-      this.state === 'stopping' ? this.framesInState * FRAME_MS : 0;
+    const { isInSpeech, silenceMs } = this;
     const samples = this.takeSamples();
-    this.countFrameIn('silent');
-    return wasInSpeech ? { type: 'speechPaused', samples, silenceMs } : null;
+    this.isInSpeech = false;
+    this.startScore = 0;
+    return isInSpeech ? { type: 'speechPaused', samples, silenceMs } : null;
   }
 
-  private detectStart(isSpeech: boolean): SpeechEvent | null {
-    if (!isSpeech) {
-      this.countFrameIn('silent');
+  private detectStart(probability: number): SpeechEvent | null {
+    this.silenceMs += FRAME_MS;
+    this.startScore = Math.max(
+      0,
+      this.startScore + probability - NEUTRAL_PROBABILITY,
+    );
+    if (this.startScore === 0) {
       this.frames = this.frames.slice(-PRE_ROLL_FRAME_COUNT);
+    }
+    const requiredScore =
+      this.silenceMs <= RESUME_WINDOW_MS ? RESUME_SCORE : START_SCORE;
+    if (this.startScore < requiredScore) {
       return null;
     }
-    this.countFrameIn('starting');
-    if (this.framesInState < START_FRAME_COUNT) {
-      return null;
-    }
-    this.countFrameIn('speaking');
+    this.isInSpeech = true;
+    this.silenceMs = 0;
     return { type: 'speechStarted' };
   }
 
   private detectPause(
-    isSpeech: boolean,
+    probability: number,
     maxSegmentMs: number,
   ): SpeechEvent | null {
-    if (!isSpeech) {
-      this.countFrameIn('stopping');
-      return this.framesInState < PAUSE_FRAME_COUNT
+    if (probability < SILENCE_PROBABILITY) {
+      this.silenceMs += FRAME_MS;
+      return this.silenceMs < PAUSE_FRAME_COUNT * FRAME_MS
         ? null
         : this.flushSegment();
     }
-    const followsGap = this.state === 'stopping';
+    const followsGap = this.silenceMs > 0;
     const segmentMs = this.frames.length * FRAME_MS;
-    this.countFrameIn('speaking');
+    this.silenceMs = 0;
     if (
       segmentMs >= maxSegmentMs ||
       (followsGap && segmentMs >= LONG_SEGMENT_MS)
@@ -87,15 +95,6 @@ export class SpeechDetector {
       return { type: 'speechContinued', samples: this.takeSamples() };
     }
     return null;
-  }
-
-  private isInSpeech(): boolean {
-    return this.state === 'speaking' || this.state === 'stopping';
-  }
-
-  private countFrameIn(state: DetectorState): void {
-    this.framesInState = state === this.state ? this.framesInState + 1 : 1;
-    this.state = state;
   }
 
   private takeSamples(): Int16Array {

@@ -1,12 +1,15 @@
 /** Turn-taking parameters. The end-of-turn timeouts are in `contract/endOfTurn.ts`. */
 
-/** Each call resends the open utterance for context. Past this, older speech travels as text. */
-export const MAX_RESENT_AUDIO_MS = 6_000;
+/**
+ * Each call resends the open utterance for context. Past this, older speech travels as text.
+ * Half this length gave a fifth more word errors on Korean-accented speech.
+ */
+export const MAX_RESENT_AUDIO_MS = 12_000;
 /** Less audio than this is resent anyway: it saves little, and it may end inside a word. */
 export const MIN_COMMITTED_AUDIO_MS = 2_000;
 
 /** A discarded reply is still billed, so a turn stops speculating after this many. */
-export const MAX_DISCARDED_REPLY_COUNT = 2;
+export const MAX_DISCARDED_REPLY_COUNT = 1;
 /** A text-only call starts this long before its reply is due: about one chat and speech delay. */
 export const REPLY_LEAD_TIME_MS = 500;
 /** The end-of-turn timeout of a turn whose text is unknown or empty. */
