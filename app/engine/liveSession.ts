@@ -4,7 +4,8 @@ import type { AudioStatus } from './audio/audioController';
 import { SpeechInput } from './hearing/speechInput';
 import { Reply } from './playback/reply';
 import type { EnginePorts, VadModel } from './ports';
-import { Stopwatch } from './timing';
+import { FINAL_TRANSCRIPT_TIMEOUT_MS } from './sessionConfig';
+import { Stopwatch, waitWithTimeout } from './timing';
 import { Transcript } from './transcript';
 import { Conversation } from './turns/conversation';
 import type { EndReason, SessionOptions, SessionSnapshot } from './types';
@@ -26,13 +27,14 @@ export class LiveSession {
   private readonly elapsed: Stopwatch;
   private readonly transcript: Transcript;
   private readonly opener: Reply;
-  /** Set between `startTalking` and `stopTalking`. */
+  /** Set between `startConversation` and `stopConversation`. */
   private speechInput: SpeechInput | null = null;
   private muted = false;
+  private onTranscribed?: () => void;
 
   /** Loads the opener's clips, so that they are ready when the countdown ends. */
   constructor(
-    ports: EnginePorts,
+    private readonly ports: EnginePorts,
     {
       sessionId,
       language,
@@ -46,14 +48,12 @@ export class LiveSession {
     this.transcript = new Transcript(
       sessionId,
       () => this.elapsed.getElapsedMs(),
-      () => listener.onChange(),
+      () => this.handleChange(),
     );
-    this.conversation = new Conversation(
-      ports,
-      context,
-      this.transcript,
-      listener,
-    );
+    this.conversation = new Conversation(ports, context, this.transcript, {
+      onChange: () => this.handleChange(),
+      onEnded: reason => listener.onEnded(reason),
+    });
     this.opener = new Reply(ports, this.transcript.createLine('companion'));
     opener.forEach(clip => this.opener.addClip(clip));
     this.opener.markLastClip();
@@ -77,7 +77,7 @@ export class LiveSession {
     );
   }
 
-  startTalking(vadModel: VadModel, audioStatus: AudioStatus): void {
+  startConversation(vadModel: VadModel, audioStatus: AudioStatus): void {
     this.speechInput = new SpeechInput(vadModel, {
       onSpeechEvent: event => {
         if (this.speechInput) {
@@ -85,18 +85,26 @@ export class LiveSession {
         }
       },
       onInputLevel: level => this.listener.onInputLevel(level),
-      onModelError: () => this.listener.onEnded('microphoneFailed'),
+      onError: () => this.listener.onEnded('microphoneFailed'),
       getMaxSegmentMs: () => this.conversation.getMaxSegmentMs(),
     });
     this.applyAudioStatus(audioStatus);
     this.conversation.startConversation(this.opener);
   }
 
-  stopTalking(): void {
-    this.speechInput = null;
+  /** Goes silent at once. Resolves when the learner's last words are in the transcript. */
+  async stopConversation(): Promise<void> {
     this.elapsed.setRunning(false);
-    this.conversation.stopConversation();
+    this.conversation.stopReplies();
     this.opener.stopPlayback();
+    this.updateInputGate();
+    await waitWithTimeout(
+      this.ports.clock,
+      FINAL_TRANSCRIPT_TIMEOUT_MS,
+      this.waitForTranscript(),
+    );
+    this.speechInput = null;
+    this.conversation.cancelTurn();
   }
 
   applyAudioStatus({ route, muted, pauseReason }: AudioStatus): void {
@@ -110,6 +118,22 @@ export class LiveSession {
   addSamples(samples: Int16Array): void {
     this.updateInputGate();
     this.speechInput?.addSamples(samples);
+  }
+
+  private async waitForTranscript(): Promise<void> {
+    await this.speechInput?.waitForQueue();
+    if (this.conversation.hasUntranscribedSpeech()) {
+      await new Promise<void>(resolve => {
+        this.onTranscribed = resolve;
+      });
+    }
+  }
+
+  private handleChange(): void {
+    this.listener.onChange();
+    if (!this.conversation.hasUntranscribedSpeech()) {
+      this.onTranscribed?.();
+    }
   }
 
   private updateInputGate(): void {

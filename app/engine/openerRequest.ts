@@ -2,8 +2,11 @@ import type { RequestOf, ResponseOf } from '../../contract/callables';
 import type { ErrorReason } from '../../contract/errors';
 import type { EnginePorts } from './ports';
 import { RetryingCall } from './retryingCall';
-import { QUEUED_SAVE_TIMEOUT_MS } from './sessionConfig';
-import { waitAtMost } from './timing';
+import {
+  NETWORK_LOSS_TIMEOUT_MS,
+  QUEUED_SAVE_TIMEOUT_MS,
+} from './sessionConfig';
+import { waitWithTimeout } from './timing';
 
 interface OpenerListener {
   onSuccess(response: ResponseOf<'startSession'>): void;
@@ -38,7 +41,7 @@ export function requestOpener(
   api
     .streamVoiceTurn({ kind: 'warmup' }, () => {}, cancellation.signal)
     .catch(() => {});
-  void waitAtMost(
+  void waitWithTimeout(
     clock,
     QUEUED_SAVE_TIMEOUT_MS,
     outbox.saveQueuedSessions(),
@@ -52,7 +55,11 @@ export function requestOpener(
     cancelRequest: async () => {
       cancellation.abort();
       call.cancelCall();
-      await Promise.allSettled([lastAttempt]);
+      await waitWithTimeout(
+        clock,
+        NETWORK_LOSS_TIMEOUT_MS,
+        Promise.allSettled([lastAttempt]),
+      );
     },
   };
 }

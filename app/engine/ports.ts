@@ -16,6 +16,8 @@ export interface Clock {
 }
 
 export interface Microphone {
+  /** Overrides `CAPTURE_STALL_TIMEOUT_MS` on a platform that may refuse a restart. */
+  readonly stallTimeoutMs?: number;
   /**
    * Delivers mono samples at `SAMPLE_RATE_HZ` in buffers of any length.
    * A failed capture may report nothing and simply deliver no samples.
@@ -50,6 +52,7 @@ export interface Speaker {
   loadCue(cue: Cue): Promise<ClipPlayer>;
 }
 
+/** A car echoes like the loudspeaker, and losing it pauses the session like losing a headset. */
 export type AudioRoute = 'headset' | 'loudspeaker' | 'car';
 
 export type AudioSessionEvent =

@@ -6,7 +6,7 @@ import {
 } from './sessionConfig';
 import type { EndReason } from './types';
 
-/** After these, another attempt may succeed, and the session goes on if it does not. */
+/** These concern one call only, so the session goes on. */
 export function isTransientFailure(reason: ErrorReason): boolean {
   return ['aiUnavailable', 'internal', 'invalidRequest'].includes(reason);
 }
@@ -46,9 +46,9 @@ export class RetryingCall<Result> {
   startCall(): void {
     // A socket opened on the previous network hangs without an error.
     this.unsubscribe = this.ports.connectivity.subscribe(isOnline => {
-      if (isOnline && this.handlers.canRetry()) {
+      if (isOnline) {
         this.restartTimeout();
-        this.startAttempt();
+        this.retryAfterFailure('network');
       }
     });
     this.restartTimeout();
@@ -84,9 +84,6 @@ export class RetryingCall<Result> {
 
   private startAttempt(): void {
     this.cancelAttempt();
-    if (this.isLastAttempt) {
-      return;
-    }
     this.attempt = new AbortController();
     const { signal } = this.attempt;
     this.handlers.sendAttempt(signal).then(
@@ -104,19 +101,25 @@ export class RetryingCall<Result> {
   }
 
   private handleError(reason: ErrorReason): void {
-    if (!this.handlers.canRetry()) {
-      this.reportFailure(reason);
-    } else if (reason === 'network') {
+    if (reason === 'network') {
       this.cancelRetry = this.ports.clock.startTimer(
         NETWORK_RETRY_DELAY_MS,
-        () => this.startAttempt(),
+        () => this.retryAfterFailure(reason),
       );
     } else if (isTransientFailure(reason) && !this.hasRetriedFailure) {
       this.hasRetriedFailure = true;
       this.restartTimeout();
-      this.startAttempt();
+      this.retryAfterFailure(reason);
     } else {
       this.reportFailure(reason);
+    }
+  }
+
+  private retryAfterFailure(reason: ErrorReason): void {
+    if (!this.handlers.canRetry()) {
+      this.reportFailure(reason);
+    } else if (!this.isLastAttempt) {
+      this.startAttempt();
     }
   }
 

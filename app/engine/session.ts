@@ -9,6 +9,7 @@ import type {
   QueuedSession,
   VadModel,
 } from './ports';
+import { buildQueuedSession } from './queuedSession';
 import { getEndReason } from './retryingCall';
 import {
   CHECKPOINT_INTERVAL_MS,
@@ -16,7 +17,7 @@ import {
   TICK_INTERVAL_MS,
 } from './sessionConfig';
 import { SessionDeadlines } from './sessionDeadlines';
-import { buildQueuedSession, SnapshotStore } from './snapshotStore';
+import { SnapshotStore } from './snapshotStore';
 import type { EndReason, SessionController, SessionOptions } from './types';
 
 /** Hermes has no `crypto`. The id is not a secret, and only has to be unique for one learner. */
@@ -84,12 +85,11 @@ class SessionLifecycle {
     if (this.hasEnded) {
       return;
     }
-    this.live?.stopTalking();
-    this.publishLiveStatus();
     this.hasEnded = true;
     this.cancelTick?.();
-    void this.audio.stopAudio(this.saveSession());
-    this.store.updateSnapshot({ state: 'ending', endReason, notice: null });
+    void this.audio.stopAudio(this.stopAndSave());
+    this.publishLiveStatus();
+    this.store.updateSnapshot({ state: 'ending', endReason });
   }
 
   private prepareLiveSession(response: ResponseOf<'startSession'>): void {
@@ -122,7 +122,7 @@ class SessionLifecycle {
     ) {
       this.writeCheckpoint();
     }
-    this.audio.checkDeadlines();
+    this.audio.checkDeadlines(this.store.getSnapshot().activity === 'speaking');
     this.deadlines.checkNetwork();
     const { state, elapsedSec, muted, pauseReason } = this.store.getSnapshot();
     if (this.live && state === 'live' && !pauseReason) {
@@ -146,7 +146,7 @@ class SessionLifecycle {
         countdownSec: Math.ceil(remainingMs / 1000),
       });
     } else if (this.live && this.vadModel && !audioStatus.pauseReason) {
-      this.live.startTalking(this.vadModel, audioStatus);
+      this.live.startConversation(this.vadModel, audioStatus);
       this.store.updateSnapshot({ state: 'live', activity: 'speaking' });
     }
   }
@@ -161,7 +161,7 @@ class SessionLifecycle {
   }
 
   private publishLiveStatus(): void {
-    if (!this.live || this.hasEnded) {
+    if (!this.live) {
       return;
     }
     const { lines, ...status } = this.live.getStatus();
@@ -178,10 +178,8 @@ class SessionLifecycle {
   }
 
   private writeCheckpoint(): void {
-    if (!this.hasEnded) {
-      this.lastCheckpointMs = this.ports.clock.getMonotonicMs();
-      this.ports.outbox.writeCheckpoint(this.getQueuedSession());
-    }
+    this.lastCheckpointMs = this.ports.clock.getMonotonicMs();
+    this.ports.outbox.writeCheckpoint(this.getQueuedSession());
   }
 
   private getQueuedSession(): QueuedSession {
@@ -192,12 +190,17 @@ class SessionLifecycle {
     });
   }
 
-  private async saveSession(): Promise<void> {
-    await this.openerRequest.cancelRequest();
-    const saveResult = await this.ports.outbox
-      .saveSession(this.getQueuedSession())
-      .catch(() => null);
+  private async stopAndSave(): Promise<void> {
+    await Promise.all([
+      this.live?.stopConversation(),
+      this.openerRequest.cancelRequest(),
+    ]);
+    const session = this.getQueuedSession();
+    // A late correction must not write a checkpoint after the save.
     this.live = null;
+    const saveResult = await this.ports.outbox
+      .saveSession(session)
+      .catch(() => null);
     const state = saveResult ? 'summarized' : 'failed';
     this.store.updateSnapshot({ state, saveResult, lines: [] });
   }

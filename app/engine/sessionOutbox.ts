@@ -107,6 +107,8 @@ export function createSessionOutbox({
     },
     saveQueuedSessions: async () => {
       for (const session of await listQueuedSessions()) {
+        // A request in flight may hang on the previous network, and then needs a new attempt.
+        await Promise.allSettled([savesInFlight.get(session.sessionId)]);
         if (queuedSessions.has(session.sessionId)) {
           await Promise.allSettled([sendSessionOnce(session)]);
         }

@@ -1,4 +1,4 @@
-import type { QueuedSession, Unsubscribe } from './ports';
+import type { Unsubscribe } from './ports';
 import { COUNTDOWN_MS } from './sessionConfig';
 import type { SessionSnapshot } from './types';
 
@@ -40,26 +40,4 @@ export class SnapshotStore {
       this.listeners.forEach(listener => listener(this.snapshot));
     }
   }
-}
-
-export function buildQueuedSession(
-  snapshot: SessionSnapshot,
-  details: Pick<QueuedSession, 'startedAt' | 'language' | 'openerHeard'>,
-): QueuedSession {
-  return {
-    ...details,
-    sessionId: snapshot.sessionId,
-    durationSec: snapshot.elapsedSec,
-    lines: snapshot.lines.map(
-      ({ sessionId, speaker, text, lang, gloss, t }) => ({
-        sessionId,
-        speaker,
-        text,
-        lang,
-        gloss,
-        t,
-      }),
-    ),
-    corrections: [...snapshot.corrections],
-  };
 }

@@ -1,7 +1,7 @@
 import type { Clock } from './ports';
 
 /** Settles like `promise`, or resolves after `timeoutMs` if that comes first. */
-export function waitAtMost(
+export function waitWithTimeout(
   clock: Clock,
   timeoutMs: number,
   promise: Promise<unknown>,

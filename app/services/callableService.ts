@@ -145,6 +145,9 @@ export function createCallableClient(
     callFunction(name, request, options).catch((error: unknown) => {
       throw error instanceof ApiError
         ? error
-        : new ApiError('internal', `${name} sent an unreadable response`);
+        : new ApiError(
+            'internal',
+            `Handling the response of ${name} threw ${(error as Error).name}`,
+          );
     });
 }

@@ -39,6 +39,8 @@ export type FirestoreApi = Pick<
 const REASON_BY_CODE: Record<string, ErrorReason> = {
   unavailable: 'network',
   'deadline-exceeded': 'network',
+  // Firestore rethrows this when it cannot refresh an expired ID token.
+  'auth/network-request-failed': 'network',
   unauthenticated: 'unauthenticated',
   'not-found': 'notFound',
 };

@@ -21,14 +21,27 @@ export function createLocalStore(
     value: z.unknown(),
   });
 
+  async function removeValue(key: string): Promise<boolean> {
+    try {
+      await storage.removeItem(ownerPrefix + key);
+      return true;
+    } catch {
+      return false;
+    }
+  }
+
   return {
     readValue: async (key, schema) => {
+      const json = await storage.getItem(ownerPrefix + key).catch(() => null);
       try {
-        const json = await storage.getItem(ownerPrefix + key);
         return json === null
           ? null
           : schema.parse(envelopeSchema.parse(JSON.parse(json)).value);
-      } catch {
+      } catch (error) {
+        // No release can read invalid JSON, and it may hold part of a transcript.
+        if (error instanceof SyntaxError) {
+          await removeValue(key);
+        }
         return null;
       }
     },
@@ -41,14 +54,7 @@ export function createLocalStore(
         return false;
       }
     },
-    removeValue: async key => {
-      try {
-        await storage.removeItem(ownerPrefix + key);
-        return true;
-      } catch {
-        return false;
-      }
-    },
+    removeValue,
     listKeys: async prefix => {
       const keys = await storage.getAllKeys().catch(() => []);
       return keys

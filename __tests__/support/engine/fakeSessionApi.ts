@@ -20,6 +20,7 @@ export function createFakeSessionApi({ clock, codec, connectivity }) {
     startDelayMs: 600,
     transcriptDelayMs: 200,
     replyDelayMs: 500,
+    replyEndDelayMs: 100,
     annotationDelayMs: 300,
     saveDelayMs: 500,
     /** Returns `{clauses, intent?, correction?, gloss?}` or `{notAddressed: true}`. */
@@ -57,7 +58,7 @@ export function createFakeSessionApi({ clock, codec, connectivity }) {
     clauses.forEach(clause =>
       onEvent({ type: 'audio', clip: createClip(clause) }),
     );
-    await runStep('replyEnd', 100);
+    await runStep('replyEnd', server.replyEndDelayMs);
     onEvent({ type: 'replyEnd' });
     await runStep('annotation', server.annotationDelayMs);
     if (correction) {

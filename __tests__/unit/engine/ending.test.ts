@@ -158,6 +158,17 @@ describe('the transcript', () => {
     ]);
   });
 
+  test('includes a sentence that End cuts off', async () => {
+    await harness.advanceTime(20_000);
+    await harness.speakText('My interview is tomorrow');
+    harness.session.endSession();
+    await harness.waitForSave();
+
+    expect(harness.server.saveRequests[0].lines.at(-1).text).toBe(
+      'My interview is tomorrow',
+    );
+  });
+
   test('is removed from storage and the snapshot once the summary is saved', async () => {
     await harness.advanceTime(20_000);
     harness.session.endSession();

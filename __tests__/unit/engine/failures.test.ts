@@ -1,3 +1,4 @@
+import { fakeVadModel } from '../../support/engine/fakeSpeech';
 import { startListeningSession } from '../../support/engine/sessionHarness';
 
 const TEXT = 'I like coffee';
@@ -117,4 +118,32 @@ test('unanswered calls count as network loss while the learner keeps talking', a
   }
 
   expect(harness.getSnapshot().endReason).toBe('networkLost');
+});
+
+test('a stream that always breaks after its transcript counts as network loss', async () => {
+  harness.server.failures.reply.push(...Array(100).fill('network'));
+  await harness.speakText(TEXT);
+  await harness.advanceTime(11_000);
+
+  expect(harness.getSnapshot().endReason).toBe('networkLost');
+});
+
+test('a stalled reply does not block input on a loudspeaker', async () => {
+  harness = await startListeningSession({ route: 'loudspeaker' });
+  harness.server.replyEndDelayMs = 60_000;
+  await harness.speakText(TEXT);
+  await harness.advanceTime(3000);
+  await harness.speakText('Are you there');
+  await harness.advanceTime(1000);
+
+  expect(harness.getLineTexts('user')).toEqual([TEXT, 'Are you there']);
+});
+
+test('a failure of the VAD model ends the session', async () => {
+  jest
+    .spyOn(fakeVadModel, 'getSpeechProbability')
+    .mockRejectedValueOnce(new Error('inference failed'));
+  await harness.advanceTime(100);
+
+  expect(harness.getSnapshot().endReason).toBe('microphoneFailed');
 });

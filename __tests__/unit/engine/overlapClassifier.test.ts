@@ -3,6 +3,12 @@ import { classifyOverlap } from '../../../app/engine/turns/overlapClassifier';
 const REPLY =
   'Oh, you went to the office on Sunday? Did you have coffee or green tea?';
 
+test('one word that also starts the reply is an answer, not an echo', () => {
+  expect(classifyOverlap('Coffee', 'Coffee or tea?', true)).toBe(
+    'interruption',
+  );
+});
+
 test.each([
   ['', 'noise'],
   ['Mm-hmm.', 'backchannel'],

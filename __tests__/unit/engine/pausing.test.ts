@@ -40,12 +40,23 @@ test('speech during a pause is not sent', async () => {
 
 test('a reply that arrives during a pause plays after it', async () => {
   await harness.speakText('I like coffee');
+  await harness.advanceTime(300);
   await emitEvent('interruptionBegan');
   await harness.advanceTime(15_000);
   expect(harness.getPlayedTexts()).toHaveLength(1);
 
   await emitEvent('interruptionEnded');
-  expect(harness.getPlayedTexts()).toHaveLength(2);
+  await harness.waitForReplyStart();
+  expect(harness.getSpeechRequests()).toHaveLength(1);
+});
+
+test('a pause in mid-sentence restarts the end-of-turn timeout', async () => {
+  await harness.speakText('Yesterday I went to the');
+  await emitEvent('interruptionBegan');
+  await harness.advanceTime(8000);
+  await emitEvent('interruptionEnded');
+
+  expect(await harness.waitForReplyStart()).toBeGreaterThan(2500);
 });
 
 test('an interrupted clip is repeated, and its line holds it once', async () => {
@@ -148,3 +159,10 @@ test.each(['stalled', 'zeros'])(
     expect(harness.getLineTexts('user')).toEqual(['I like coffee']);
   },
 );
+
+test('zeros from a noise gate do not end the session before the silence prompts', async () => {
+  harness.microphone.fault = 'zeros';
+  await harness.advanceTime(30_000);
+
+  expect(harness.getSnapshot().state).toBe('live');
+});

@@ -75,6 +75,19 @@ test('the goodbye intent ends the session after the reply has played', async () 
   expect(harness.getSnapshot().endReason).toBe('goodbye');
 });
 
+test('speech over the goodbye does not keep the session open', async () => {
+  harness.server.getReply = () => ({
+    clauses: ['Bye, have a lovely evening at home!'],
+    intent: 'goodbye',
+  });
+  await harness.speakText('Goodbye');
+  await harness.waitForReplyStart();
+  await harness.speakText('You too, thanks');
+  await harness.advanceTime(2000);
+
+  expect(harness.getSnapshot().endReason).toBe('goodbye');
+});
+
 test('a clip whose end is never reported does not block the conversation', async () => {
   const { loadClip } = harness.speaker;
   harness.speaker.loadClip = async clip => ({

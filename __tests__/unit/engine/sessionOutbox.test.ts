@@ -58,6 +58,23 @@ test('concurrent retries send a session once', async () => {
   expect(saveSummary).toHaveBeenCalledTimes(1);
 });
 
+test('a retry that finds a request in flight sends again if that request fails', async () => {
+  const { outbox, saveSummary, onSaved } = launchOutbox();
+  let rejectRequest;
+  saveSummary.mockReturnValueOnce(
+    new Promise((_resolve, reject) => (rejectRequest = reject)),
+  );
+  const saves = [
+    outbox.saveSession(createQueuedSession()),
+    outbox.saveQueuedSessions(),
+  ];
+  await new Promise(setImmediate);
+  rejectRequest(new ApiError('network', 'timed out'));
+  await Promise.allSettled(saves);
+
+  expect(onSaved).toHaveBeenCalledTimes(1);
+});
+
 test('a retry skips the running session', async () => {
   const { outbox, saveSummary } = launchOutbox();
   outbox.writeCheckpoint(createQueuedSession());

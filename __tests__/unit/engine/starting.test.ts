@@ -45,6 +45,16 @@ test('a late opener plays on arrival, and the wait is not counted', async () => 
   expect(harness.getSnapshot().elapsedSec).toBe(0);
 });
 
+test('an opener that cannot be played ends the session and counts as unheard', async () => {
+  const harness = createHarness();
+  harness.speaker.loadClip = () => Promise.reject(new Error('invalid WAV'));
+  harness.tapStart();
+  await harness.waitForSave();
+
+  expect(harness.getSnapshot().endReason).toBe('serviceUnavailable');
+  expect(harness.server.saveRequests[0].openerHeard).toBe(false);
+});
+
 test('speech during the countdown is not sent', async () => {
   const harness = createHarness();
   harness.tapStart();

@@ -68,7 +68,27 @@ describe('on a headset', () => {
     expect(harness.server.answeredTexts.at(-1)).toBe('yeah');
   });
 
-  test('"yeah" over the last word of the question is answered', async () => {
+  test('"yes" 700 ms before the end of the question is answered', async () => {
+    await harness.advanceTime(2900);
+    await harness.speakText('yes');
+    await harness.advanceTime(4000);
+
+    expect(harness.server.answeredTexts.at(-1)).toBe('yes');
+  });
+
+  test('unaddressed speech at the start of the reply does not erase the previous line', async () => {
+    harness.server.getReply = text => ({
+      notAddressed: text !== LEARNER_TEXT,
+      clauses: ['Good luck!'],
+    });
+    await harness.speakText('Doors are closing');
+    await harness.advanceTime(5000);
+
+    expect(harness.getLineTexts('user')).toEqual([LEARNER_TEXT]);
+    expect(harness.getLineTexts('companion').at(-1)).toBe('Good luck!');
+  });
+
+  test('"yeah" over the last word of the question keeps the whole reply', async () => {
     await harness.advanceTime(3350);
     await harness.speakText('yeah');
     await harness.advanceTime(4000);

@@ -36,6 +36,15 @@ test('a damaged value reads as null', () =>
     { seed: 1 },
   ));
 
+test('a truncated value is removed when it is read', async () => {
+  const storage = createFakeStorage({
+    [KEY]: '{"version":1,"ownerId":"uid-1","value":"I was',
+  });
+  await createLocalStore(storage, 'uid-1').readValue('note', z.string());
+
+  expect(storage.items.size).toBe(0);
+});
+
 test('no method rejects when storage does', async () => {
   const reject = () =>
     Promise.reject(new Error('database disk image is malformed'));

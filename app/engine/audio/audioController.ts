@@ -99,7 +99,7 @@ export class AudioController {
     }
   }
 
-  checkDeadlines(): void {
+  checkDeadlines(isCompanionSpeaking: boolean): void {
     const nowMs = this.ports.clock.getMonotonicMs();
     if (
       this.pausedAtMs !== null &&
@@ -107,7 +107,7 @@ export class AudioController {
     ) {
       this.listener.onEnded('pauseTimeout');
     } else if (!this.isInterrupted) {
-      this.capture.checkCapture();
+      this.capture.checkCapture(isCompanionSpeaking);
     }
   }
 

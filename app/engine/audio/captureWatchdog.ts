@@ -53,11 +53,19 @@ export class CaptureWatchdog {
     this.ports.microphone.stopCapture();
   }
 
-  checkCapture(): void {
-    const nowMs = this.ports.clock.getMonotonicMs();
+  /** An echo canceller may output zeros while the companion speaks. */
+  checkCapture(isCompanionSpeaking: boolean): void {
+    const { clock, microphone } = this.ports;
+    const nowMs = clock.getMonotonicMs();
+    if (isCompanionSpeaking) {
+      this.lastSignalMs = nowMs;
+    }
+    const stallTimeoutMs =
+      microphone.stallTimeoutMs ?? CAPTURE_STALL_TIMEOUT_MS;
+    const zerosTimeoutMs = CAPTURE_ZEROS_TIMEOUT_MS * 2 ** this.restartCount;
     const isHealthy =
-      nowMs - this.lastSamplesMs < CAPTURE_STALL_TIMEOUT_MS &&
-      nowMs - this.lastSignalMs < CAPTURE_ZEROS_TIMEOUT_MS;
+      nowMs - this.lastSamplesMs < stallTimeoutMs &&
+      nowMs - this.lastSignalMs < zerosTimeoutMs;
     if (this.state !== 'running' || isHealthy) {
       return;
     }

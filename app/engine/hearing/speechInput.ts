@@ -5,7 +5,7 @@ import { SpeechDetector, type SpeechEvent } from './speechDetector';
 export interface SpeechInputListener {
   onSpeechEvent(event: SpeechEvent): void;
   onInputLevel(level: number): void;
-  onModelError(): void;
+  onError(): void;
   getMaxSegmentMs(): number;
 }
 
@@ -28,7 +28,7 @@ export class SpeechInput {
     }
     for (const frame of this.splitFrames(samples)) {
       this.listener.onInputLevel(measureLevel(frame));
-      this.queue = this.queue.then(() => this.processFrame(frame));
+      this.enqueueTask(() => this.processFrame(frame));
     }
   }
 
@@ -37,7 +37,7 @@ export class SpeechInput {
     if (this.isEnabled && !isEnabled) {
       this.splitFrames = createFrameSplitter();
       this.listener.onInputLevel(0);
-      this.queue = this.queue.then(() => {
+      this.enqueueTask(() => {
         this.model.resetState();
         this.emitEvent(this.detector.flushSegment());
       });
@@ -45,14 +45,17 @@ export class SpeechInput {
     this.isEnabled = isEnabled;
   }
 
+  /** Resolves when every sample added so far has produced its events. */
+  waitForQueue(): Promise<void> {
+    return this.queue;
+  }
+
+  private enqueueTask(task: () => void | Promise<void>): void {
+    this.queue = this.queue.then(task).catch(() => this.listener.onError());
+  }
+
   private async processFrame(frame: Int16Array): Promise<void> {
-    let probability: number;
-    try {
-      probability = await this.model.getSpeechProbability(frame);
-    } catch {
-      this.listener.onModelError();
-      return;
-    }
+    const probability = await this.model.getSpeechProbability(frame);
     const maxSegmentMs = this.listener.getMaxSegmentMs();
     this.emitEvent(
       this.detector.processFrame(frame, probability, maxSegmentMs),

@@ -1,5 +1,5 @@
 import type { ClipPlayer, Cue, EnginePorts } from '../ports';
-import { waitAtMost } from '../timing';
+import { waitWithTimeout } from '../timing';
 
 export type PlaybackPorts = Pick<EnginePorts, 'clock' | 'speaker'>;
 
@@ -14,7 +14,11 @@ export async function playToCompletion(
   durationMs: number,
 ): Promise<boolean> {
   try {
-    await waitAtMost(clock, durationMs + COMPLETION_MARGIN_MS, player.play());
+    await waitWithTimeout(
+      clock,
+      durationMs + COMPLETION_MARGIN_MS,
+      player.play(),
+    );
     return true;
   } catch {
     return false;

@@ -32,6 +32,7 @@ export class Reply {
   private completedText = '';
   private hasAllClips = false;
   private isFinished = false;
+  private lastClipEndMs = -Infinity;
   private volume = 1;
   private onFinished?: () => void;
 
@@ -46,7 +47,31 @@ export class Reply {
 
   /** True once the last clip has played to its end. */
   hasFinished(): boolean {
-    return this.isFinished;
+    return this.isFinished && this.completedText !== '';
+  }
+
+  /** True if none of its clips could be played. */
+  hasFailed(): boolean {
+    return this.isFinished && this.completedText === '';
+  }
+
+  /** Zero while a clip is playing or queued. */
+  getMsSinceAudible(): number {
+    return this.hasQueuedClips()
+      ? 0
+      : this.ports.clock.getMonotonicMs() - this.lastClipEndMs;
+  }
+
+  /** True if the reply ends with a question, and at most `windowMs` of it is left to play. */
+  isFinishingQuestion(windowMs: number): boolean {
+    const clips = this.queue.map(({ clip }) => clip);
+    const queuedMs = clips.reduce((total, clip) => total + clip.durationMs, 0);
+    const endsWithQuestion = clips.at(-1)?.text.endsWith('?') ?? false;
+    return (
+      this.hasAllClips &&
+      endsWithQuestion &&
+      queuedMs - this.getClipPositionMs() <= windowMs
+    );
   }
 
   hasQueuedClips(): boolean {
@@ -54,12 +79,10 @@ export class Reply {
   }
 
   getPlayedText(): string {
-    if (!this.activeClip?.playback) {
-      return this.completedText;
-    }
-    const { clip, playback } = this.activeClip;
-    const playedMs = this.ports.clock.getMonotonicMs() - playback.startedAtMs;
-    return joinText(this.completedText, estimatePlayedText(clip, playedMs));
+    const activeText = this.activeClip
+      ? estimatePlayedText(this.activeClip.clip, this.getClipPositionMs())
+      : '';
+    return joinText(this.completedText, activeText);
   }
 
   addClip(clip: AudioClip): void {
@@ -115,14 +138,28 @@ export class Reply {
     this.activeClip?.playback?.player.setVolume(volume);
   }
 
+  private getClipPositionMs(): number {
+    const playback = this.activeClip?.playback;
+    return playback
+      ? this.ports.clock.getMonotonicMs() - playback.startedAtMs
+      : 0;
+  }
+
   private loadClip(clip: AudioClip): QueuedClip {
     const loadedPlayer = this.ports.speaker.loadClip(clip).catch(() => null);
     return { clip, loadedPlayer };
   }
 
-  private releasePlayers(): void {
-    this.activeClip?.playback?.player.release();
+  private endActiveClip(): void {
+    if (this.activeClip?.playback) {
+      this.activeClip.playback.player.release();
+      this.lastClipEndMs = this.ports.clock.getMonotonicMs();
+    }
     this.activeClip = null;
+  }
+
+  private releasePlayers(): void {
+    this.endActiveClip();
     for (const { loadedPlayer } of this.queue) {
       void loadedPlayer.then(player => player?.release());
     }
@@ -151,7 +188,7 @@ export class Reply {
     if (wasPlayed) {
       this.completedText = joinText(this.completedText, next.clip.text);
     }
-    this.activeClip = null;
+    this.endActiveClip();
     this.queue.shift();
     await this.playNextClip();
   }

@@ -7,7 +7,7 @@ import { getEndReason, isTransientFailure } from '../retryingCall';
 import { Stopwatch } from '../timing';
 import type { LineWriter, Transcript } from '../transcript';
 import type { Activity, EndReason, Notice } from '../types';
-import { CompanionVoice } from './companionVoice';
+import { ReplyPlayer } from './replyPlayer';
 import { LearnerTurn, type TurnResult } from './learnerTurn';
 import { SilencePrompter } from './silencePrompter';
 import type { TurnCall } from './turnCall';
@@ -26,7 +26,7 @@ interface ConversationListener {
 /** Alternates between the learner's turns and the companion's replies. */
 export class Conversation {
   private readonly client: TurnClient;
-  private readonly voice: CompanionVoice;
+  private readonly player: ReplyPlayer;
   private readonly prompter: SilencePrompter;
   /** Time since the last reply or failed turn. Ignored speech does not reset it. */
   private readonly silence: Stopwatch;
@@ -43,7 +43,7 @@ export class Conversation {
   ) {
     this.client = new TurnClient(ports, context, transcript);
     this.silence = new Stopwatch(ports.clock);
-    this.voice = new CompanionVoice(ports.clock, reply =>
+    this.player = new ReplyPlayer(ports.clock, reply =>
       this.handleReplyEnded(reply),
     );
     this.prompter = new SilencePrompter(this.client, {
@@ -53,14 +53,14 @@ export class Conversation {
   }
 
   getActivity(): Activity {
-    if (this.voice.isSpeaking()) {
+    if (this.player.isSpeaking()) {
       return 'speaking';
     }
-    return this.getReplyOverdueMs() >= 0 ? 'thinking' : 'listening';
+    return this.isReplyOverdueBy(0) ? 'thinking' : 'listening';
   }
 
   getNotice(): Notice | null {
-    if (this.getReplyOverdueMs() >= STILL_THINKING_DELAY_MS) {
+    if (this.isReplyOverdueBy(STILL_THINKING_DELAY_MS)) {
       return 'stillThinking';
     }
     return this.isRepeatRequested ? 'repeatRequested' : null;
@@ -76,24 +76,33 @@ export class Conversation {
   }
 
   isAcceptingInput(): boolean {
-    return !this.isPaused && !this.voice.isBlockingInput();
+    return !this.isPaused && !this.player.isBlockingInput();
+  }
+
+  hasUntranscribedSpeech(): boolean {
+    return this.turn !== null && !this.turn.isFullyTranscribed();
   }
 
   startConversation(opener: Reply): void {
     this.silence.setRunning(true);
-    this.voice.playReply(opener, null);
+    this.player.playReply(opener, null);
   }
 
-  stopConversation(): void {
-    this.turn?.cancelTurn();
-    this.turn = null;
+  /** No reply starts after this. The open turn still receives its transcript. */
+  stopReplies(): void {
+    this.isPaused = true;
     this.prompter.resetPrompts();
-    this.voice.stopReply();
+    this.player.stopReply();
     this.lastPlayedCall?.cancelCall();
   }
 
+  cancelTurn(): void {
+    this.turn?.cancelTurn();
+    this.turn = null;
+  }
+
   interruptReply(): void {
-    this.voice.stopReply();
+    this.player.stopReply();
   }
 
   requestSilencePrompt(): void {
@@ -105,7 +114,7 @@ export class Conversation {
   }
 
   setRoute(route: AudioRoute): void {
-    this.voice.setRoute(route);
+    this.player.setRoute(route);
   }
 
   setPaused(isPaused: boolean): void {
@@ -114,9 +123,11 @@ export class Conversation {
     }
     this.isPaused = isPaused;
     this.silence.setRunning(!isPaused);
-    this.voice.setPaused(isPaused);
-    this.turn?.advanceTurn();
-    this.playReadyPrompt();
+    this.player.setPaused(isPaused);
+    if (!isPaused) {
+      this.turn?.resumeTurn();
+      this.playReadyPrompt();
+    }
   }
 
   handleSpeechEvent(event: SpeechEvent): void {
@@ -133,15 +144,14 @@ export class Conversation {
       this.turn?.isFullyTranscribed() &&
       this.turn.getText().length >= LINE_SPLIT_LENGTH
     ) {
-      this.turn.cancelTurn();
-      this.turn = null;
+      this.cancelTurn();
     }
     this.turn ??= new LearnerTurn({
       clock: this.ports.clock,
       client: this.client,
       level: this.context.level,
       line: this.transcript.createLine('user'),
-      overlap: this.voice.beginOverlap(),
+      overlap: this.player.beginOverlap(),
       isPaused: () => this.isPaused,
       onClosed: result => this.handleTurnClosed(result),
     });
@@ -150,7 +160,7 @@ export class Conversation {
   private handleTurnClosed(result: TurnResult): void {
     this.turn = null;
     if (result.type === 'ignored') {
-      this.voice.restoreVolume();
+      this.player.restoreVolume();
       this.playReadyPrompt();
     } else if (result.type === 'answered') {
       this.prompter.resetPrompts();
@@ -167,7 +177,7 @@ export class Conversation {
       return;
     }
     this.prompter.resetPrompts();
-    this.voice.restoreVolume();
+    this.player.restoreVolume();
     this.resetSilence();
     this.isRepeatRequested = true;
     void playCue(this.ports, 'repeat');
@@ -175,7 +185,9 @@ export class Conversation {
 
   private handleReplyEnded(reply: Reply): void {
     this.resetSilence();
-    if (reply.hasFinished() && reply.intents.has('goodbye')) {
+    if (reply.hasFailed()) {
+      this.listener.onEnded('serviceUnavailable');
+    } else if (reply.hasFinished() && reply.intents.has('goodbye')) {
       this.listener.onEnded('goodbye');
     } else {
       this.listener.onChange();
@@ -195,14 +207,15 @@ export class Conversation {
     }
     this.isRepeatRequested = false;
     this.lastPlayedCall = call;
-    this.voice.playReply(call.reply, answeredLine);
+    this.player.playReply(call.reply, answeredLine);
   }
 
   private isIdle(): boolean {
-    return !this.isPaused && !this.turn && !this.voice.isSpeaking();
+    return !this.isPaused && !this.turn && !this.player.isSpeaking();
   }
 
-  private getReplyOverdueMs(): number {
-    return this.turn ? -this.turn.getMsUntilReplyDue() : -Infinity;
+  private isReplyOverdueBy(delayMs: number): boolean {
+    const overdueMs = this.turn?.getReplyOverdueMs() ?? null;
+    return !this.isPaused && overdueMs !== null && overdueMs >= delayMs;
   }
 }

@@ -10,7 +10,7 @@ import type { ReplyMode } from '../../../contract/turn';
 import type { SpeechEvent } from '../hearing/speechDetector';
 import type { CancelTimer, Clock } from '../ports';
 import type { LineWriter } from '../transcript';
-import type { Overlap } from './companionVoice';
+import type { Overlap } from './replyPlayer';
 import type { TurnCall } from './turnCall';
 import type { TurnClient } from './turnClient';
 import {
@@ -48,9 +48,9 @@ export class LearnerTurn {
   private overlap: Overlap | null;
   /** The first half of the line, if this turn continues the previous one. */
   private continuedText = '';
-  private readonly supersededCalls = new Set<TurnCall>();
-  private call: TurnCall | null = null;
-  private isReplyExpected = false;
+  /** Oldest first. All but the last are superseded. */
+  private readonly calls: TurnCall[] = [];
+  private isReplyRequested = false;
   private discardedReplyCount = 0;
   /** Null while the learner is speaking. */
   private speechEndMs: number | null = null;
@@ -73,16 +73,16 @@ export class LearnerTurn {
     return this.speechEndMs !== null && this.utterance.isFullyTranscribed();
   }
 
-  /** Negative once the reply is overdue, and infinite while the learner is speaking. */
-  getMsUntilReplyDue(): number {
+  /** Negative until the reply is due, and null while the learner is speaking. */
+  getReplyOverdueMs(): number | null {
     if (this.speechEndMs === null) {
-      return Infinity;
+      return null;
     }
     const text = this.isFullyTranscribed() ? this.getText() : '';
     const timeoutMs = text
       ? getEndOfTurnTimeoutMs(text, this.options.level)
       : DEFAULT_END_OF_TURN_TIMEOUT_MS;
-    return this.speechEndMs + timeoutMs - this.options.clock.getMonotonicMs();
+    return this.options.clock.getMonotonicMs() - this.speechEndMs - timeoutMs;
   }
 
   handleSpeechEvent(event: SpeechEvent): void {
@@ -96,69 +96,78 @@ export class LearnerTurn {
     }
   }
 
-  /** Takes the next step towards the reply, or sets a timer for when that step is due. */
-  advanceTurn(): void {
-    this.cancelTimer?.();
-    if (!this.isFullyTranscribed() || this.options.isPaused()) {
-      return;
-    }
-    if (!this.isReplyExpected && !this.getText()) {
-      this.closeTurn({ type: 'ignored' });
-      return;
-    }
-    const mayRequestEarly =
-      !this.isReplyExpected &&
-      (this.canSpeculate() || !isLikelyComplete(this.getText()));
-    const delayMs =
-      this.getMsUntilReplyDue() - (mayRequestEarly ? REPLY_LEAD_TIME_MS : 0);
-    if (delayMs > 0) {
-      this.cancelTimer = this.options.clock.startTimer(Math.ceil(delayMs), () =>
-        this.advanceTurn(),
-      );
-    } else if (!this.isReplyExpected) {
-      this.sendCall(null, 'always');
-    } else if (this.call?.reply.hasQueuedClips()) {
-      const { call, line } = this;
-      this.call = null;
-      this.closeTurn({ type: 'answered', call, line });
+  /** Gives the learner the whole timeout again after a pause of the session. */
+  resumeTurn(): void {
+    if (this.speechEndMs !== null) {
+      this.speechEndMs = this.options.clock.getMonotonicMs();
+      this.advanceTurn();
     }
   }
 
   /** Keeps the line as it stands. `onClosed` is not called. */
   cancelTurn(): void {
     this.cancelTimer?.();
-    this.cancelSupersededCalls([...this.supersededCalls]);
-    this.call?.cancelCall();
-    this.call = null;
+    this.calls.splice(0).forEach(call => call.cancelCall());
+  }
+
+  /** Takes the next step towards the reply, or sets a timer for when that step is due. */
+  private advanceTurn(): void {
+    this.cancelTimer?.();
+    const overdueMs = this.getReplyOverdueMs();
+    if (
+      overdueMs === null ||
+      !this.isFullyTranscribed() ||
+      this.options.isPaused()
+    ) {
+      return;
+    }
+    if (!this.isReplyRequested && !this.getText()) {
+      this.closeTurn({ type: 'ignored' });
+      return;
+    }
+    const mayRequestEarly =
+      !this.isReplyRequested &&
+      (this.canSpeculate() || !isLikelyComplete(this.getText()));
+    const delayMs = -overdueMs - (mayRequestEarly ? REPLY_LEAD_TIME_MS : 0);
+    const call = this.calls.at(-1);
+    if (delayMs > 0) {
+      this.cancelTimer = this.options.clock.startTimer(Math.ceil(delayMs), () =>
+        this.advanceTurn(),
+      );
+    } else if (!this.isReplyRequested) {
+      this.sendCall(null, 'always');
+    } else if (call?.reply.hasQueuedClips()) {
+      this.calls.pop();
+      this.closeTurn({ type: 'answered', call, line: this.line });
+    }
   }
 
   private canSpeculate(): boolean {
     return (
-      !this.overlap && this.discardedReplyCount < MAX_DISCARDED_REPLY_COUNT
+      !this.overlap &&
+      !this.options.isPaused() &&
+      this.discardedReplyCount < MAX_DISCARDED_REPLY_COUNT
     );
   }
 
   private sendCall(window: UtteranceWindow | null, mode: ReplyMode): void {
-    if (this.call) {
-      this.call.supersedeCall();
-      this.supersededCalls.add(this.call);
-      this.discardedReplyCount += this.isReplyExpected ? 1 : 0;
-    }
+    this.calls.at(-1)?.supersedeCall();
+    this.discardedReplyCount += this.isReplyRequested ? 1 : 0;
     const replyMode =
       mode === 'ifComplete' && !this.canSpeculate() ? 'never' : mode;
     const precedingText = window
       ? joinText(this.continuedText, window.precedingText)
       : this.getText();
     const audio = window && encodeSpeech(window.samples);
-    const olderCalls = [...this.supersededCalls];
 
-    this.isReplyExpected = replyMode !== 'never';
-    this.call = this.options.client.sendSpeech(
+    this.isReplyRequested = replyMode !== 'never';
+    const call = this.options.client.sendSpeech(
       { precedingText, audio, replyMode },
       this.line.id,
       {
         onTranscript: text => {
-          this.cancelSupersededCalls(olderCalls);
+          const olderCalls = this.calls.splice(0, this.calls.indexOf(call));
+          olderCalls.forEach(olderCall => olderCall.cancelCall());
           if (window) {
             this.handleTranscript(window, text);
           }
@@ -169,6 +178,7 @@ export class LearnerTurn {
         onFailure: reason => this.closeTurn({ type: 'failed', reason }),
       },
     );
+    this.calls.push(call);
   }
 
   private handleTranscript(window: UtteranceWindow, transcript: string): void {
@@ -179,7 +189,7 @@ export class LearnerTurn {
       serverText !== this.utterance.getText()
     ) {
       // The recognizer lost words that it had heard before, so this reply would miss them.
-      this.isReplyExpected = false;
+      this.isReplyRequested = false;
     }
 
     if (this.overlap) {
@@ -200,21 +210,13 @@ export class LearnerTurn {
   }
 
   private handleNoReply(outcome: 'noReply' | 'notAddressed'): void {
-    this.isReplyExpected = false;
+    this.isReplyRequested = false;
     if (outcome === 'notAddressed') {
       this.cancelTurn();
       this.utterance = new UtteranceBuffer();
-      this.continuedText = '';
-      this.line.updateLine({ text: '', gloss: undefined });
+      this.line.updateLine({ text: this.continuedText, gloss: undefined });
     }
     this.advanceTurn();
-  }
-
-  private cancelSupersededCalls(calls: TurnCall[]): void {
-    for (const call of calls) {
-      call.cancelCall();
-      this.supersededCalls.delete(call);
-    }
   }
 
   private closeTurn(result: TurnResult): void {

@@ -6,7 +6,7 @@ export type OverlapKind = 'noise' | 'backchannel' | 'echo' | 'interruption';
 /** Hums in any spelling: "mm", "hmm", "mhm", "uh", "huh", "um", "oh", "ah", "aha". */
 const HUM_PATTERN = /^(?:[mh]+|h?u+[hm]+|o+h*|a+h+a?|e+r+m*)$/;
 const BACKCHANNEL_WORDS = new Set(
-  'yeah yea yep yup yes ok okay right sure wow cool nice 네 예 응 음 어 아 오'.split(
+  'yeah yea yep yup yes ok okay right sure wow cool nice hi hey hello 네 예 응 음 어 아 오'.split(
     ' ',
   ),
 );
@@ -55,9 +55,10 @@ function isEcho(words: string[], replyWords: string[]): boolean {
   const sharedWordCount = diffArrays(replyWords, words)
     .filter(change => !change.added && !change.removed)
     .reduce((total, change) => total + change.count, 0);
+  const isReplyPrefix = words.length > 1 && words[0] === replyWords[0];
   return (
     sharedWordCount / words.length >= MIN_ECHO_WORD_SHARE &&
-    (sharedWordCount >= MIN_ECHO_WORD_COUNT || words[0] === replyWords[0])
+    (sharedWordCount >= MIN_ECHO_WORD_COUNT || isReplyPrefix)
   );
 }
 

@@ -69,7 +69,6 @@ export class TurnCall {
       this.request,
       event => {
         if (!signal.aborted) {
-          this.call.restartTimeout();
           this.handleEvent(event);
         }
       },
@@ -86,17 +85,13 @@ export class TurnCall {
   private handleEvent(event: TurnEvent): void {
     switch (event.type) {
       case 'transcript':
-        this.hasTranscript = true;
-        this.restartGlossTimeout();
-        if (this.isSuperseded) {
-          this.call.cancelCall();
-        }
-        this.listener.onTranscript?.(event.text);
+        this.handleTranscript(event.text);
         break;
       case 'intent':
         this.reply.intents.add(event.intent);
         break;
       case 'audio':
+        this.call.restartTimeout();
         this.reply.addClip(event.clip);
         this.listener.onClipReceived();
         break;
@@ -115,16 +110,24 @@ export class TurnCall {
     }
   }
 
+  private handleTranscript(text: string): void {
+    if (this.isSuperseded) {
+      this.call.cancelCall();
+    } else if (!this.hasTranscript) {
+      // A retry's transcript is no progress, or a stream that always breaks would never time out.
+      this.call.restartTimeout();
+    }
+    this.hasTranscript = true;
+    this.restartGlossTimeout();
+    this.listener.onTranscript?.(text);
+  }
+
   private handleFailure(reason: ErrorReason): void {
     // The call that superseded this one carries the same audio.
     const isRedundant = this.isSuperseded && isTransientFailure(reason);
-    if (this.hasWholeReply || isRedundant) {
-      return;
-    }
-    const isRecoverable = reason === 'network' || isTransientFailure(reason);
-    if (isRecoverable && this.reply.hasStarted()) {
+    if (this.reply.hasStarted()) {
       this.reply.markLastClip();
-    } else {
+    } else if (!this.hasWholeReply && !isRedundant) {
       this.listener.onFailure(reason);
     }
   }

@@ -23,6 +23,8 @@ export const DUCKED_VOLUME = 0.15;
 export const OVERLAP_SEGMENT_MS = 1_000;
 /** Speech that starts this early in a reply continues the learner's previous line. */
 export const CONTINUATION_WINDOW_MS = 700;
+/** A "yeah" that starts this close to the end of a question is its answer. */
+export const EARLY_ANSWER_WINDOW_MS = 800;
 
 /** Input stays blocked this long after a reply on a loudspeaker or in a car. */
 export const LOUDSPEAKER_TAIL_MS = 250;

@@ -1,4 +1,5 @@
 import { SAMPLE_RATE_HZ } from '../../../contract/audio';
+import { isLikelyComplete } from '../../../contract/endOfTurn';
 import { joinText } from '../../../contract/text';
 import { concatSamples } from '../hearing/frames';
 import { MAX_RESENT_AUDIO_MS, MIN_COMMITTED_AUDIO_MS } from './turnConfig';
@@ -19,6 +20,11 @@ export interface UtteranceWindow {
 
 function convertToMs(sampleCount: number): number {
   return (sampleCount / SAMPLE_RATE_HZ) * 1000;
+}
+
+/** A recognizer ends every fragment with a full stop, which is wrong once more words follow. */
+function stripFalseFullStop(text: string): string {
+  return isLikelyComplete(text) ? text : text.replace(/\.+$/, '');
 }
 
 /** The audio and text of one learner turn. Audio is kept until its text is back. */
@@ -49,7 +55,10 @@ export class UtteranceBuffer {
       convertToMs(committableCount) >= MIN_COMMITTED_AUDIO_MS
     ) {
       this.uncommittedSamples = this.uncommittedSamples.slice(committableCount);
-      this.committed = this.transcribed;
+      this.committed = {
+        ...this.transcribed,
+        text: stripFalseFullStop(this.transcribed.text),
+      };
     }
     return {
       precedingText: this.committed.text,
