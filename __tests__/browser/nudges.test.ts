@@ -19,7 +19,9 @@ function getEveningTimeZone() {
 const IN_THE_EVENING = { timezoneId: getEveningTimeZone() };
 
 function getNotifications(page) {
-  return page.getByRole('log', { name: 'Notifications' }).getByRole('button');
+  return page
+    .getByRole('log', { name: 'Notifications' })
+    .getByRole('button', { name: /^Doran/ });
 }
 
 async function enableNotifications(page) {

@@ -20,18 +20,18 @@
     <aside id="panel" aria-label="Developer panel">
       <details id="panel-details">
         <summary>Developer panel <span id="microphone-kind"></span></summary>
+        <form id="typed-turn-form">
+          <label for="typed-turn-text">Type a turn</label>
+          <input id="typed-turn-text" autocomplete="off" required />
+          <button>Say it</button>
+        </form>
+
         <dl>
           <dt>Microphone</dt>
           <dd id="microphone-status"></dd>
           <dt>Language model</dt>
           <dd id="chat-model"></dd>
         </dl>
-
-        <form id="typed-turn-form">
-          <label for="typed-turn-text">Type a turn</label>
-          <input id="typed-turn-text" autocomplete="off" required />
-          <button>Say it</button>
-        </form>
 
         <form id="date-form">
           <label for="date-input">Date and time (relaunches the app)</label>

@@ -64,14 +64,22 @@ body {
   display: grid;
   gap: 8px;
 
-  button {
+  div {
     display: grid;
-    gap: 2px;
-    padding: 14px 16px 14px 62px;
+    grid-template-columns: 1fr auto;
+    padding-left: 46px;
     border: 1px solid var(--border);
     border-radius: 20px;
     background: var(--card) url('./orb.svg') 14px center / 36px no-repeat;
     box-shadow: 0 8px 24px rgb(0 0 0 / 25%);
+  }
+
+  button {
+    display: grid;
+    gap: 2px;
+    padding: 14px 16px;
+    border: 0;
+    background: none;
     color: inherit;
     font:
       14px system-ui,
@@ -82,7 +90,8 @@ body {
 }
 
 #panel {
-  max-height: 45dvh;
+  max-height: 30dvh;
+  scroll-padding-top: 28px;
   overflow: auto;
   padding: 0 16px;
   border-top: 1px solid var(--border);
@@ -91,6 +100,9 @@ body {
   line-height: 1.4;
 
   summary {
+    position: sticky;
+    top: 0;
+    background: var(--card);
     font-weight: 600;
     line-height: 28px;
     cursor: pointer;

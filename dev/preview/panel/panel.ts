@@ -16,7 +16,7 @@ async function showMicrophoneStatus(): Promise<void> {
     ? '· virtual microphone'
     : '';
   getElement('microphone-status').textContent = isVirtual
-    ? 'Virtual, because this machine has none. Type your turns below.'
+    ? 'Virtual, because this machine has none. Type your turns above.'
     : "The browser's default input.";
 }
 
