@@ -71,6 +71,19 @@ describe('an interruption on iOS', () => {
   });
 });
 
+describe('a locked iPhone', () => {
+  it('keeps its microphone through a 2 s stall while earbuds connect', async () => {
+    const harness = await startLockedSession({ hasEarbuds: false });
+
+    harness.phone.capture.injectStall(2_000);
+    await harness.advanceSeconds(2);
+    harness.phone.setEarbudsConnected(true);
+    await harness.takeTurn('I found my earbuds.');
+
+    expect(harness.server.answeredTexts).toEqual(['I found my earbuds.']);
+  });
+});
+
 describe('a reset of media services', () => {
   it('restores a visible session', async () => {
     const harness = await startLockedSession<FakeIos>();

@@ -40,6 +40,14 @@ export class FakeCapture {
     this.fault = fault;
   }
 
+  /** Delivers no frames for `durationMs`, then recovers without a restart. */
+  injectStall(durationMs: number) {
+    this.fault = 'noFrames';
+    this.phone.clock.startTimer(durationMs, () => {
+      this.fault = null;
+    });
+  }
+
   /** The speech passes in real time, whether or not it is captured. */
   startSpeech(samples: Int16Array) {
     this.speech = { samples, startMs: this.phone.clock.getMonotonicMs() };
