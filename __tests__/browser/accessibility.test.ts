@@ -88,7 +88,7 @@ test(
       await expectAccessible(page, 'Lunch');
       await page.keyboard.press('Escape');
       await tapButton(page, 'Your privacy');
-      await expectAccessible(page, 'Your voice is never kept');
+      await expectAccessible(page, 'Doran never keeps your voice');
       await tapButton(page, 'Back');
       await tapButton(page, 'Delete account and all data');
       await expectAccessible(page, 'These will be removed');
