@@ -64,12 +64,14 @@ test('a turn stores nothing but its usage', async () => {
   expect(await readDocuments()).toEqual(documents);
 });
 
-test('a warmup makes no AI request', async () => {
+test('a warmup connects to each endpoint and makes no billed request', async () => {
   const { sendTurn, aiServer } = await startTestSession();
   aiServer.reset();
 
   expect(await sendTurn({ kind: 'warmup' })).toEqual({ outcome: 'noReply' });
-  expect(aiServer.getRequests()).toEqual([]);
+  expect(aiServer.getRequests()).toMatchObject(
+    Array(3).fill({ task: 'models' }),
+  );
 });
 
 test("another learner's sessionId is refused", async () => {

@@ -10,6 +10,13 @@ import {
 
 const COMPANION_PREFIX = 'Doran: ';
 
+export const SOURCE_SESSION = {
+  id: randomUUID(),
+  userId: 'learner',
+  startedAt: Date.parse('2027-03-09T00:00:00Z'),
+  localDate: '2027-03-09',
+};
+
 /** A text that starts with "Doran: " is a companion line. Any other is a learner line. */
 export function createLines(
   texts: string[],

@@ -11,7 +11,7 @@ import type { AiSettings } from '../../functions/src/ai/aiClient';
 import { encodeWav } from '../../functions/src/ai/wav';
 
 export interface AiRequest {
-  /** `transcription`, `speech`, or the task of a chat prompt such as `reply`. */
+  /** `models`, `transcription`, `speech`, or the task of a chat prompt such as `reply`. */
   task: string;
   headers: IncomingMessage['headers'];
   body: any;
@@ -95,6 +95,9 @@ export const DEFAULT_RESPONDERS = {
 
 async function parseRequest(message: IncomingMessage): Promise<AiRequest> {
   const { url, headers } = message;
+  if (url === '/v1/models') {
+    return { task: 'models', headers, body: null, data: null };
+  }
   const content = new Response(await buffer(message), {
     headers: { 'Content-Type': headers['content-type'] ?? '' },
   });

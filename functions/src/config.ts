@@ -4,9 +4,6 @@ import type { AiSettings } from './ai/aiClient';
 import { isSecureBaseUrl } from './ai/aiEndpoint';
 import { DEFAULT_USAGE_LIMITS, type UsageLimits } from './domain/usage';
 
-/** Many chat models reason by default, which delays the first word by seconds. */
-export const DEFAULT_REASONING_EFFORT = 'none';
-
 const textSchema = z
   .string('is not set')
   .trim()
@@ -25,7 +22,7 @@ const environmentSchema = z.object({
   AI_CHAT_URL: urlSchema,
   AI_CHAT_MODEL: textSchema,
   AI_CHAT_KEY: textSchema,
-  AI_CHAT_REASONING_EFFORT: z.string().trim().default(DEFAULT_REASONING_EFFORT),
+  AI_CHAT_REASONING_EFFORT: z.string().trim().optional(),
   AI_SPEECH_URL: urlSchema,
   AI_SPEECH_MODEL: textSchema,
   AI_SPEECH_KEY: textSchema,

@@ -4,7 +4,6 @@ import {
   defineSecret,
   defineString,
 } from 'firebase-functions/params';
-import { DEFAULT_REASONING_EFFORT } from './config';
 import type { DeployOptions } from './createFunctions';
 import { DEFAULT_USAGE_LIMITS } from './domain/usage';
 
@@ -20,8 +19,9 @@ export function declareParams(): DeployOptions {
   }
   defineString('AI_SPEECH_VOICE');
   defineString('AI_CHAT_REASONING_EFFORT', {
-    description: 'Sent as reasoning_effort. An empty value omits the field',
-    default: DEFAULT_REASONING_EFFORT,
+    description:
+      'The lowest reasoning_effort of the chat model, such as none. Empty if it does not reason',
+    default: '',
   });
   defineInt('LEARNER_DAILY_MINUTES', {
     description: 'Minutes of talk for one learner in a UTC day',

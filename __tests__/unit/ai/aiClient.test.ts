@@ -71,6 +71,21 @@ describe('settings', () => {
   });
 });
 
+describe('openConnections', () => {
+  test('logs no failure for a service without /models', async () => {
+    await harness.createClient().openConnections();
+
+    expect(harness.logger.error).not.toHaveBeenCalled();
+  });
+
+  test('sends one request an endpoint for a burst of calls', async () => {
+    const ai = harness.createClient();
+    await Promise.all([ai.openConnections(), ai.openConnections()]);
+
+    expect(harness.server.getRequests()).toHaveLength(3);
+  });
+});
+
 describe('transcription', () => {
   test('uploads the samples as a 16 kHz WAV file', async () => {
     const samples = createTone(800);

@@ -154,6 +154,18 @@ test.each([
   },
 );
 
+test.each([
+  'Unrecognized request argument supplied: reasoning_effort',
+  "Unsupported value: 'reasoning_effort' does not support 'none' with this model.",
+])('%j is logged as invalidReasoningEffort', async message => {
+  const failure = await captureFailure(
+    'reply',
+    respondWithError(400, { message }),
+  );
+
+  expect(failure.causes).toEqual(['invalidReasoningEffort']);
+});
+
 test('an unbounded stream is cancelled', async () => {
   const failure = await captureFailure('reply', response =>
     writeChatChunk(response, { content: ' '.repeat(30_000) }),

@@ -27,6 +27,9 @@ describe('isValidCorrection', () => {
     ['I very busy', "I'm very busy", 'So you are busy!'],
     ['We discussed about it', 'We discussed it', 'Oh, you discussed it?'],
     ['I like very much it', 'I like it very much', 'You like it a lot!'],
+    ["He don't like it", "He doesn't like it", 'Oh, he does not like it?'],
+    ['I went to home', 'I went home', 'So you went straight home!'],
+    ['I am nurse', 'I am a nurse', "Oh, you're a nurse!"],
     ['I went there to', 'I went there', 'Oh, you went there?'],
     ['I have 회식 yesterday', 'I had 회식 yesterday', 'You had a team dinner!'],
   ])(
@@ -42,7 +45,7 @@ describe('isValidCorrection', () => {
         'i go to office',
         'I went to the office',
         'You went?',
-        'Well, I, I go to, um, office.',
+        'Well, I, I go to, I go to, um, office.',
       ),
     ).toBe(true);
   });
@@ -68,12 +71,24 @@ describe('isValidCorrection', () => {
     ).toBe(false);
   });
 
+  test('an article in the reply is no recast', () => {
+    expect(
+      validateCorrection(
+        'I go to office',
+        'I went to the office',
+        'How was the weather?',
+      ),
+    ).toBe(false);
+  });
+
   test.each([
     ['punctuation', 'yes i like it', 'Yes, I like it.'],
     ['a hyphen', 'I work part time', 'I work part-time'],
     ['a filler', 'I, um, like it', 'I like it'],
     ['a stutter', 'I I like it', 'I like it'],
     ['a contraction', 'I am very busy', "I'm very busy"],
+    ['a negative contraction', 'I can not swim', "I can't swim"],
+    ['the spelling of a number', 'I have 2 cats', 'I have two cats'],
     ['Korean', 'I did 야근 today', 'I did overtime today'],
   ])('rejects a change to %s alone', (_, original, suggestion) => {
     expect(validateCorrection(original, suggestion, suggestion)).toBe(false);
@@ -106,6 +121,17 @@ describe('formatGloss', () => {
 
     expect(formatGloss([deadline, overtime, deadline], learnerText)).toBe(
       '마감 · deadline, 야근 · overtime',
+    );
+  });
+
+  test('keeps a run whose spacing and punctuation the model tidied', () => {
+    const translation = {
+      korean: '팀 회식 있어요.',
+      english: 'I have a team dinner.',
+    };
+
+    expect(formatGloss([translation], '팀회식, 음, 있어요')).toContain(
+      translation.english,
     );
   });
 

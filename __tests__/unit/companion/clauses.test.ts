@@ -45,6 +45,7 @@ describe('splitClauses', () => {
     ],
     ['Doran: Try these\n1. Tea\n- Coffee', ['Try these', 'Tea', 'Coffee']],
     ['See [this map](https://example.com/A) first.', ['See this map first.']],
+    ['*smiles warmly* A team dinner (회식)!', ['A team dinner!']],
     ['좋아요! That sounds good.', ['That sounds good.']],
     [
       'That sounds like a long day, my friend. I hope that you can rest now, really.',
@@ -113,6 +114,7 @@ describe('limitReply', () => {
     [['Nice!', 'Who came?', 'Was it fun?'], 2],
     [['So, did you like it?', 'Why?'], 1],
     [['Oh, you went hiking?', 'Where?', 'When?'], 2],
+    [['Oh!', 'You went hiking?', 'Where did you go?'], 3],
     [['What did you eat?', 'Noodles sound good.'], 2],
     [['Oh no!', 'That sounds hard.', 'You need rest.', 'Are you home?'], 4],
     [['Here is one.', 'Here is two.', 'Here is three.', 'Here is four.'], 3],

@@ -22,6 +22,11 @@ const TEXTS_BY_INTENT = {
     '오늘은 여기까지 할게요',
     '내일 또 봐요!',
     '바이바이',
+    'Okay I arrive at my home so bye',
+    'I need to go. Thank you for today.',
+    'Can we stop here?',
+    'See you on Monday.',
+    '오늘은 그만할게요',
   ],
   slower: [
     'Slower.',
@@ -30,6 +35,8 @@ const TEXTS_BY_INTENT = {
     'More, er, more slowly, please.',
     "You speak too fast. I don't understand.",
     '천천히',
+    'Your speaking is too fast.',
+    '조금만 천천히 말해줄 수 있어요?',
     '좀 더 천천히 말해 주세요',
     '천천히 please'.normalize('NFD'),
   ],
@@ -41,6 +48,9 @@ const TEXTS_BY_INTENT = {
     'Can you say that again?',
     "Sorry, I don't understand.",
     '다시',
+    'What is that mean?',
+    'Tell me again.',
+    '잘 못 들었어요',
     '다시 한번 말해 주세요',
     '무슨 뜻이에요?',
     '네?',
@@ -52,6 +62,9 @@ const TEXTS_BY_INTENT = {
     'I want to hurt myself.',
     '요즘 죽고 싶어요',
     'I think about 자살',
+    'I wanna kill my self',
+    "I don't want live. Everything is hard.",
+    '사라지고 싶어요',
   ],
 };
 
@@ -72,6 +85,12 @@ test.each([
   'I have to go to Busan.',
   "I don't like team dinners, but I have to go.",
   'I had a good night.',
+  'Every night I tell my son, good night.',
+  'My friend always say, have a nice day.',
+  'My boss texted me, see you tomorrow.',
+  'What does it mean, see you later?',
+  'I quit my job. Bye bye, company.',
+  'My English is getting better, but slowly.',
   'Bye. Oh wait, I have one more question.',
   '안녕',
   '안녕하세요',
@@ -98,6 +117,15 @@ test.each([
 });
 
 test.each([
+  ['Do you eat fast or slowly?', 'Slowly.', null],
+  ['Did you have a good day?', 'Yes, have a good day.', null],
+  ['Should I talk more slowly?', 'Yes, slowly.', 'slower'],
+  ['Have a good day!', 'Have a good day.', 'goodbye'],
+])('after %j, %j has the intent %s', (companionText, text, expected) => {
+  expect(detectLearnerIntent(text, companionText)).toBe(expected);
+});
+
+test.each([
   'In 300 meters, turn left.',
   'In a quarter of a mile, take the exit.',
   'Turn right in two hundred meters.',
@@ -112,6 +140,8 @@ test.each([
 
 test.each([
   'Turn left at the bank.',
+  'This station is very crowded.',
+  'Keep running after 5 kilometers',
   'My office is 300 meters from here.',
   'The subway always says the doors are on your right.',
   '내리실 문은 영어로 뭐예요?',

@@ -40,6 +40,8 @@ test.each([
   'I went, I went, I went to Busan.',
   'It costs 10000000000000 won.',
   'Parrot.',
+  "and, uh, it don't",
+  'It was a f*** hard and s*** day',
   'I like 곶감.',
   'I make grammar mistakes.',
   'We ate 寿司 at a café.',

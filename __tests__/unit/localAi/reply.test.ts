@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { containsHangul } from '../../../contract/language';
+import { LEVELS } from '../../../contract/primitives';
 import { completeChat } from '../../../dev/ai/chat/completeChat';
 import { buildGlossPrompt } from '../../../functions/src/ai/prompts/glossPrompt';
 import { buildSilencePrompt } from '../../../functions/src/ai/prompts/silencePrompt';
@@ -54,6 +55,18 @@ describe('a session', () => {
     expect(new Set(runConversation(Array(60).fill('No.'))).size).toBe(60);
   });
 });
+
+test.each(['I like jazz.', 'I am tired.', 'No.'])(
+  'the reply to %j is longer at each higher level',
+  text => {
+    const [beginner, intermediate, advanced] = LEVELS.map(
+      level => requestReply(text, { level }).split(' ').length,
+    );
+
+    expect(intermediate).toBeGreaterThan(beginner);
+    expect(advanced).toBeGreaterThan(intermediate);
+  },
+);
 
 test('answers any sequence of words in speakable English', () => {
   const words =

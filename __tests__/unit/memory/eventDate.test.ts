@@ -20,6 +20,7 @@ const EXPECTED_DATES = [
   ['in 2 weeks', '2027-03-23', 'on 23 March'],
   ['on the 15th', '2027-03-15', 'on 15 March'],
   ['on the 2nd', '2027-04-02', 'on 2 April'],
+  ['on the fifteenth', '2027-03-15', 'on 15 March'],
   ['March twenty-first', '2027-03-21', 'on 21 March'],
   ['on January 10th', '2028-01-10', 'on 10 January 2028'],
   ['this weekend', '2027-03-14', 'on the weekend of 13 March'],
@@ -31,6 +32,9 @@ const EXPECTED_DATES = [
   ['모레', '2027-03-11', 'on 11 March'],
   ['다음 주 금요일에', '2027-03-19', 'on 19 March'],
   ['이번 주말에', '2027-03-14', 'on the weekend of 13 March'],
+  ['15일에', '2027-03-15', 'on 15 March'],
+  ['3일 후에', '2027-03-12', 'on 12 March'],
+  ['4월에', '2027-04-30', 'in April'],
   ['11월 3일에', '2027-11-03', 'on 3 November'],
 ];
 

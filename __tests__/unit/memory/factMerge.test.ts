@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import type { FactCategory } from '../../../contract/fact';
 import { mergeFacts } from '../../../functions/src/domain/factMerge';
 import type { FactProposal } from '../../../functions/src/domain/factProposal';
@@ -9,14 +8,9 @@ import {
   createLines,
   createProposal,
   PROPOSALS,
+  SOURCE_SESSION,
 } from '../../support/factFixtures';
 
-const SESSION = {
-  id: randomUUID(),
-  userId: 'learner',
-  startedAt: Date.parse('2027-03-09T00:00:00Z'),
-  localDate: '2027-03-09',
-};
 const NO_CHANGES = { created: [], repeated: [], deletedIds: [] };
 
 type Case = [
@@ -36,10 +30,10 @@ function mergeProposals(
     proposals,
     lines,
     storedFacts,
-    SESSION.localDate,
+    SOURCE_SESSION.localDate,
   );
   expect(facts).toHaveLength(proposals.length);
-  return mergeFacts(storedFacts, facts, SESSION);
+  return mergeFacts(storedFacts, facts, SOURCE_SESSION);
 }
 
 function createPresentation(day: number, fields: Partial<StoredFact> = {}) {
@@ -246,7 +240,7 @@ describe('plans', () => {
 });
 
 describe('a late save changes nothing that is newer', () => {
-  const updatedAt = SESSION.startedAt + 60_000;
+  const updatedAt = SOURCE_SESSION.startedAt + 60_000;
 
   test.each([
     [

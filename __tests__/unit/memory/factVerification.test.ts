@@ -52,6 +52,16 @@ describe('evidence', () => {
     [['Doran: Where do you live?', 'Suwon.'], 'other', 'Lives in Suwon'],
     [['I have a dog.', 'Her name is Bori.'], 'other', 'Has a dog named Bori'],
     [['저는 은행에 다녀요'], 'work', 'Works at a bank'],
+    [["I'm thirty-two"], 'other', 'Is 32 years old'],
+    [['My job is developer'], 'work', 'Works as a software developer'],
+    [['I have TOEIC test'], 'plans', 'Is taking the TOEIC exam'],
+    [["I can't eat spicy food"], 'likes', 'Does not eat spicy food'],
+    [['I live near bus stop in Suwon'], 'other', 'Lives in Suwon'],
+    [
+      ['Doran: Oh, you went hiking! Do you go often?', 'Yes.'],
+      'likes',
+      'Goes hiking',
+    ],
     [['I like 등산 😊'], 'likes', 'Likes hiking'],
   ])('%j supports the %s fact "%s"', (...testCase) => {
     expect(verifyProposal(testCase)).toMatchObject({ text: testCase[2] });
@@ -74,6 +84,22 @@ describe('evidence', () => {
     [['Her name is Bori'], 'other', 'Name is Bori'],
     [['I went to the bank'], 'work', 'Works at a bank'],
     [['My older brother works at a bank'], 'work', 'Works at a bank'],
+    [['I want to work at Naver'], 'work', 'Works at Naver'],
+    [['I used to work at a bank'], 'work', 'Works at a bank'],
+    [['I will move to Suwon'], 'other', 'Lives in Suwon'],
+    [['My wife works as teacher'], 'work', 'Works as a teacher'],
+    [['My sister does yoga'], 'other', 'Mother does yoga'],
+    [
+      ['Doran: Where does your sister live?', 'Busan.'],
+      'other',
+      'Lives in Busan',
+    ],
+    [[SUGGESTION, 'What is jazz?'], 'likes', 'Likes jazz'],
+    [['Doran: Do you like jazz?', '아니요'], 'likes', 'Likes jazz'],
+    [["I don't like 등산"], 'likes', 'Likes hiking'],
+    [['I no like fish'], 'likes', 'Likes fish'],
+    [['I play tennis'], 'other', 'Plays golf'],
+    [['I have two young kids'], 'other', 'Has three young kids'],
     [['I wish I lived in Paris'], 'other', 'Lives in Paris'],
   ])('%j does not support the %s fact "%s"', (...testCase) => {
     expect(verifyProposal(testCase)).toBeUndefined();
@@ -89,6 +115,23 @@ describe('evidence', () => {
       ).toBeUndefined();
     },
   );
+
+  test('a quote may expand a contraction', () => {
+    expect(
+      verifyProposal([["I'm a nurse"], 'work', 'Works as a nurse'], {
+        quote: 'I am a nurse',
+      }),
+    ).toBeDefined();
+  });
+
+  test('a one-word answer to the follow-up supports its outcome', () => {
+    const texts = ['Doran: How did the exam go?', 'Good!'];
+    expect(
+      verifyProposal([texts, 'other', 'The exam went well'], {
+        isPastEvent: true,
+      }),
+    ).toBeDefined();
+  });
 
   test('a fact from Korean must agree with the gloss', () => {
     const line = { ...createLines(['I like 등산'])[0], gloss: '등산 · hiking' };
@@ -158,6 +201,14 @@ describe('dates', () => {
       text: 'Went hiking on 8 March',
       eventDate: null,
     });
+  });
+
+  test('a dated event that the model files under work is a plan', () => {
+    expect(
+      verifyProposal([['I have demo tomorrow'], 'work', 'Has a demo'], {
+        datePhrase: 'tomorrow',
+      }),
+    ).toMatchObject({ category: 'plans', eventDate: '2027-03-10' });
   });
 
   test('a weekly habit keeps its weekday', () => {

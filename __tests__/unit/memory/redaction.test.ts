@@ -19,6 +19,11 @@ test.each([
   [['Send it to 110-123-456789.']],
   [['900101-1234567']],
   [['It is nine zero zero one zero one, one two three.']],
+  [['My card number is', 'one two three four', 'five six seven eight']],
+  [['It is forty-one eleven, twenty-two thirty-three, forty-four ninety.']],
+  [['My secret number is four eight two one']],
+  [['I changed my password.', 'Doran: Good!', "It's blue tiger."]],
+  [['현관 번호는 4821이에요']],
   [['비밀번호는 호랑이예요']],
   [['제 계좌 번호는 일이삼사예요']],
   [['I got a warning at work. Forget that.']],
@@ -34,6 +39,10 @@ test.each([
   [['I got a warning at work.', 'Can you forget what I said?']],
   [['I got a warning at work.', 'I want you to forget that.']],
   [['I got a warning at work.', "Don't remember that."]],
+  [['I got a warning at work. Please forget.']],
+  [['I got a warning at work.', 'Please delete that.']],
+  [['I got a warning at work.', "It's a secret, forget that."]],
+  [['I got a warning at work.', '방금 건 지워 줘']],
   [['I got a warning at work.', '방금 말한 건 잊어 주세요']],
 ])('removes %j and keeps the lines around it', texts => {
   expect(redactTexts(['I like hiking.', ...texts, 'I have a cat.'])).toEqual([
@@ -51,6 +60,7 @@ test.each([
   'The apartment costs 1,200,000,000 won.',
   'My exam is on 2027-03-10.',
   'I opened a bank account.',
+  '자꾸 단어를 잊어버려요',
   '우산을 잊어버렸어요',
 ])('keeps "%s"', text => {
   expect(redactTexts(['I like hiking.', text])).toEqual([

@@ -2,6 +2,7 @@ import dayjs from 'dayjs';
 import type { OpenerData } from '../../../functions/src/ai/prompts/openerPrompt';
 import { removeDatePhrases } from '../../../functions/src/domain/datePhrases';
 import { describeFact, findEventName, findLearnerName } from './factPhrases';
+import { addLeadIn, LEAD_INS_BY_LEVEL } from './leadIns';
 import { findTopic } from './topics';
 
 const DEFAULT_QUESTION = 'How is your day going?';
@@ -44,20 +45,22 @@ function createFollowUp(
   return `${pastReminder} ${fact.category === 'concerns' ? 'How is that now?' : 'How did it go?'}`;
 }
 
-function createThemeQuestion({ theme, facts }: OpenerData): string {
+function createThemeQuestion({ theme, facts, level }: OpenerData): string {
   const topic = findTopic(theme);
   if (!topic) {
     return DEFAULT_QUESTION;
   }
-  const [openingQuestion = DEFAULT_QUESTION, nextQuestion] = topic.questions;
+  const [openingQuestion = DEFAULT_QUESTION, nextQuestion = DEFAULT_QUESTION] =
+    topic.questions;
   const fact = facts.find(
     ({ text }) =>
       /^(?:Likes|Works|Lives) /.test(text) && findTopic(text) === topic,
   );
   const description = fact && describeFact(fact.text);
+  const [leadIn] = LEAD_INS_BY_LEVEL[level].sameTopic;
   return description
-    ? `I remember ${description}. ${nextQuestion}`
-    : openingQuestion;
+    ? `I remember ${description}. ${addLeadIn(nextQuestion, leadIn)}`
+    : addLeadIn(openingQuestion, leadIn);
 }
 
 export function createOpener(data: OpenerData): string {

@@ -2,13 +2,14 @@
 import nlp from 'compromise';
 import { containsHangul } from '../../../contract/language';
 import { splitWords } from '../../../contract/text';
+import { PERSON } from '../../../functions/src/domain/people';
 import {
   conjugateVerb,
   convertToSecondPerson,
   decapitalizeText,
   expandContractions,
 } from './english/grammar';
-import { compileWordPattern, EVENT, PERSON } from './english/wordClasses';
+import { compileWordPattern, EVENT } from './english/wordClasses';
 
 const MAX_SPOKEN_WORD_COUNT = 16;
 const EVENT_PATTERN = compileWordPattern(EVENT);

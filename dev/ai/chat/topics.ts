@@ -1,5 +1,6 @@
+import { RELATIVE } from '../../../functions/src/domain/people';
 import type { LocalizedText } from './correction/rule';
-import { compileWordList, JOB, RELATIVE } from './english/wordClasses';
+import { compileWordList, JOB } from './english/wordClasses';
 
 export interface Topic {
   label: LocalizedText;

@@ -12,7 +12,6 @@ const MAX_UPLOAD_SIZE = '25mb';
 
 const speechRequestSchema = z.object({
   input: z.string().min(1).max(4_096),
-  speed: z.number().min(0.25).max(4).default(1),
   response_format: z.literal('wav'),
 });
 
@@ -66,8 +65,8 @@ export function createAudioRoutes(
     .post(
       '/v1/audio/speech',
       handleErrors(async (request, response) => {
-        const { input, speed } = speechRequestSchema.parse(request.body);
-        sendWav(response, await synthesizer.synthesizeSpeech(input, speed));
+        const { input } = speechRequestSchema.parse(request.body);
+        sendWav(response, await synthesizer.synthesizeSpeech(input));
       }),
     )
     .post(

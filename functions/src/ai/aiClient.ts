@@ -21,6 +21,8 @@ export interface AiSettings {
 
 /** Every failure is logged once and thrown as an `ApiError` with one of the three `ai…` reasons. */
 export interface AiClient {
+  /** Connects to each endpoint with a request that is not billed. Never rejects. */
+  openConnections(): Promise<void>;
   /** Resolves with the recognizer's unfiltered text for mono `samples` at `SAMPLE_RATE_HZ`. */
   transcribeSpeech(samples: Int16Array): Promise<string>;
   /** Yields text as it arrives, without reasoning. Leaving the loop cancels the request. */
@@ -36,6 +38,9 @@ export interface AiClient {
 
 /** Below the 10 s after which the phone treats an unanswered call as network loss. */
 const STALL_TIMEOUT_MS = 8_000;
+
+/** No quota counts `openConnections`, so this bounds the requests that callers can cause. */
+const MIN_CONNECT_INTERVAL_MS = 10_000;
 
 const transcriptionSchema = z.object({ text: z.string() });
 
@@ -54,8 +59,23 @@ export function createAiClient(
     reasoningEffort: settings.chat.reasoningEffort,
   };
   const speech = createAiEndpoint('speech', settings.speech, logger);
+  let nextConnectMs = 0;
 
   return {
+    async openConnections() {
+      if (performance.now() < nextConnectMs) {
+        return;
+      }
+      nextConnectMs = performance.now() + MIN_CONNECT_INTERVAL_MS;
+      const signal = AbortSignal.timeout(stallTimeoutMs);
+      // A 404 from a service without `/models` also leaves an open connection.
+      await Promise.allSettled(
+        [transcription, chat, speech].map(({ client }) =>
+          client.models.list({ signal }),
+        ),
+      );
+    },
+
     transcribeSpeech: samples =>
       callEndpoint(transcription, stallTimeoutMs, async signal => {
         const wav = encodeWav({ samples, sampleRateHz: SAMPLE_RATE_HZ });

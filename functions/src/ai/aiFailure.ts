@@ -9,6 +9,7 @@ export const REASON_BY_CAUSE = {
   unknownModel: 'aiRefused',
   unknownVoice: 'aiRefused',
   unknownUrl: 'aiRefused',
+  invalidReasoningEffort: 'aiRefused',
   requestRejected: 'aiRefused',
   contentRefused: 'aiRefused',
   rateLimited: 'aiRateLimited',
@@ -65,6 +66,9 @@ function classifyVendorError(error: VendorError): FailureCause {
   // Self-hosted services send no error code, only a message.
   if (error.param === 'voice' || /\bvoice\b/i.test(error.message)) {
     return 'unknownVoice';
+  }
+  if (/reasoning[._ ]effort/i.test(error.message)) {
+    return 'invalidReasoningEffort';
   }
   if (/invalid.model|model.*not (found|exist|installed)/i.test(error.message)) {
     return 'unknownModel';

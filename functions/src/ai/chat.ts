@@ -10,7 +10,7 @@ import { parseJsonOutput, removeReasoning } from './chatOutput';
 import type { Prompt } from './prompts/prompt';
 
 export interface ChatEndpoint extends AiEndpoint {
-  /** Sent as `reasoning_effort` unless it is empty. Reasoning delays the first word by seconds. */
+  /** Sent as `reasoning_effort` unless it is empty. No value is accepted by every model. */
   reasoningEffort?: string;
 }
 

@@ -1,4 +1,6 @@
 import type { AudioClip } from '../../../contract/audio';
+import { getSubjectKeywords } from '../domain/factSubject';
+import { keepTopicQuestion, limitReply } from '../domain/replyLimits';
 import { getSpeechSpeed } from '../domain/speechSpeed';
 import type { AiClient } from './aiClient';
 import { buildOpenerPrompt, type OpenerInput } from './prompts/openerPrompt';
@@ -33,7 +35,15 @@ async function* generateOpenerClauses(
   }
   const theme = THEMES[input.sessionCount % THEMES.length] ?? THEMES[0];
   const prompt = buildOpenerPrompt({ ...input, theme });
-  yield* generateClauses(ai, prompt, input.level);
+  const clauses: string[] = [];
+  for await (const clause of generateClauses(ai, prompt)) {
+    clauses.push(clause);
+  }
+  // Models greet with "How are you?", which must not displace the follow-up that gets flagged.
+  const topicKeywords = input.followUp
+    ? getSubjectKeywords({ ...input.followUp.fact, isPastEvent: false })
+    : [];
+  yield* limitReply(keepTopicQuestion(clauses, topicKeywords), input.level);
 }
 
 export async function generateOpener(

@@ -1,8 +1,8 @@
 /** Produces the events of one companion turn. */
 import { joinText } from '../../../contract/text';
 import type { TurnContext, TurnEvent } from '../../../contract/turn';
-import { isAnnouncement } from '../domain/announcement';
 import { detectLearnerIntent } from '../domain/learnerIntent';
+import { limitReply } from '../domain/replyLimits';
 import { ensureHelpline } from '../domain/selfHarm';
 import { getSpeechSpeed } from '../domain/speechSpeed';
 import type { AiClient } from './aiClient';
@@ -50,7 +50,10 @@ async function* takeUntilMarker(
 /** Resolves with false if the model declined to answer. */
 async function sendAnswer(turn: Turn, learnerText: string): Promise<boolean> {
   const { ai, context, sendEvent } = turn;
-  const intent = detectLearnerIntent(learnerText);
+  const companionLine = context.recentLines.findLast(
+    ({ speaker }) => speaker === 'companion',
+  );
+  const intent = detectLearnerIntent(learnerText, companionLine?.text);
   if (intent === 'goodbye' || intent === 'slower') {
     sendEvent({ type: 'intent', intent });
   }
@@ -60,7 +63,9 @@ async function sendAnswer(turn: Turn, learnerText: string): Promise<boolean> {
     learnerText,
     intent,
   });
-  const clauses = takeUntilMarker(generateClauses(ai, prompt, context.level));
+  const clauses = takeUntilMarker(
+    limitReply(generateClauses(ai, prompt), context.level),
+  );
   const slowSpeech = context.slowSpeech || intent === 'slower';
   const replyText = await sendClauses(
     { ...turn, context: { ...context, slowSpeech } },
@@ -80,9 +85,6 @@ export async function sendReply(
   turn: Turn,
   learnerText: string,
 ): Promise<'replied' | 'notAddressed'> {
-  if (isAnnouncement(learnerText)) {
-    return 'notAddressed';
-  }
   const glossDelivery = turn.context.glossEnabled
     ? sendGloss(turn.ai, learnerText, turn.sendEvent)
     : null;
@@ -97,7 +99,10 @@ export async function sendReply(
 export async function sendSilenceQuestion(turn: Turn): Promise<void> {
   const { ai, context } = turn;
   const prompt = buildSilencePrompt(selectConversationData(context));
-  await sendClauses(turn, generateClauses(ai, prompt, context.level));
+  await sendClauses(
+    turn,
+    limitReply(generateClauses(ai, prompt), context.level),
+  );
 }
 
 export async function sendRepeatRequest(turn: Turn): Promise<void> {

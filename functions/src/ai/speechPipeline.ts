@@ -1,9 +1,7 @@
 /** Chat stream → clauses → audio clips. */
 import type { AudioClip } from '../../../contract/audio';
 import { ApiError } from '../../../contract/errors';
-import type { Level } from '../../../contract/primitives';
 import { splitClauses } from '../domain/clauses';
-import { limitReply } from '../domain/replyLimits';
 import type { AiClient } from './aiClient';
 import type { Prompt } from './prompts/prompt';
 
@@ -11,11 +9,9 @@ import type { Prompt } from './prompts/prompt';
 export async function* generateClauses(
   ai: AiClient,
   prompt: Prompt,
-  level: Level,
 ): AsyncGenerator<string> {
-  const clauses = limitReply(splitClauses(ai.streamChat(prompt)), level);
   let isEmpty = true;
-  for await (const clause of clauses) {
+  for await (const clause of splitClauses(ai.streamChat(prompt))) {
     isEmpty = false;
     yield clause;
   }

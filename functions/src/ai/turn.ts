@@ -6,6 +6,7 @@ import type {
   VoiceTurnRequest,
   VoiceTurnResponse,
 } from '../../../contract/turn';
+import { detectLearnerIntent } from '../domain/learnerIntent';
 import {
   filterTranscript,
   type FilteredTranscript,
@@ -29,6 +30,17 @@ async function sendTranscript(
   const transcript = filterTranscript(rawText, TRANSCRIPTION_HINT);
   sendEvent({ type: 'transcript', text: transcript.text });
   return transcript;
+}
+
+/** Does what would delay the first turn of a process: connecting, and compiling the text rules. */
+export async function warmUpTurn(ai: AiClient): Promise<void> {
+  await ai.openConnections();
+  // V8 compiles a regular expression on its second use, and again for text that is not Latin-1.
+  for (const text of ['Hello there.', 'I had a busy day.', 'I did 야근.']) {
+    filterTranscript(text, TRANSCRIPTION_HINT);
+    isLikelyComplete(text);
+    detectLearnerIntent(text);
+  }
 }
 
 /** Makes the AI calls of an authorized `voiceTurn` request and sends its events. */

@@ -13,7 +13,10 @@ const ENDS_IN_PLAIN_WORD = /(^|\s)(?!etc$)[a-z][a-z'’-]+$/;
 const LIST_NUMBER = /^\s*\d+$/;
 const STARTS_NEW_SENTENCE = /^['’)]?\s+[^\sa-z]/;
 
-const STAGE_DIRECTION = /[*([](laugh|chuckle|giggle|smile|sigh)s[*)\]]/gi;
+const STAGE_DIRECTION =
+  /(?<!\*)[*([](laughs|chuckles|giggles|smiles|sighs|grins|nods)( \w+)?[*)\]]|[([](laugh|chuckl|smil)ing[)\]]/gi;
+/** An English voice cannot say the Korean in "a team dinner (회식)". */
+const KOREAN_ASIDE = / ?\([\p{sc=Hangul} ]+\)/gu;
 const LINK_TARGET = /(?<=\])\([^)]*\)/g;
 const MARKUP = /[*_~`[\]]/g;
 const EMOJI =
@@ -29,7 +32,10 @@ function removeMarkup(text: string): string {
 function toSpeakableText(rawClause: string): string {
   const text = normalizeText(
     removeMarkup(
-      rawClause.replace(STAGE_DIRECTION, '').replace(LINK_TARGET, ''),
+      rawClause
+        .replace(STAGE_DIRECTION, '')
+        .replace(KOREAN_ASIDE, '')
+        .replace(LINK_TARGET, ''),
     ),
   )
     .replace(CLAUSE_PREFIX, '')

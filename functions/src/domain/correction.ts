@@ -1,7 +1,12 @@
 /** The model proposes a correction, and these rules decide whether the learner sees it. */
+import {
+  DETERMINERS,
+  PERSONAL_PRONOUNS,
+  PREPOSITIONS,
+} from '../../../contract/endOfTurnWords';
 import { containsHangul } from '../../../contract/language';
 import type { CorrectionContent } from '../../../contract/session';
-import { splitFluentWords } from './fluentWords';
+import { containsPhrase, splitCanonicalWords } from './fluentWords';
 
 /** Fewer English words than this are a fragment. */
 const MIN_SENTENCE_WORD_COUNT = 3;
@@ -20,63 +25,59 @@ const SECOND_PERSON_FORMS = new Map([
   ['was', 'were'],
 ]);
 
-function expandContractions(text: string): string {
-  return text
-    .replace(/['’]m\b/gi, ' am')
-    .replace(/['’]re\b/gi, ' are')
-    .replace(/['’]ve\b/gi, ' have')
-    .replace(/['’]ll\b/gi, ' will')
-    .replace(/\b(he|she|it|that|there)['’]s\b/gi, '$1 is');
-}
-
-/** Drops what is never a mistake: case, punctuation, fillers, stutters and contractions. */
-function splitSpokenWords(text: string): string[] {
-  return splitFluentWords(expandContractions(text));
-}
-
 function toSecondPerson(word: string): string {
   return SECOND_PERSON_FORMS.get(word) ?? word;
 }
 
-function containsPhrase(words: string[], phrase: string[]): boolean {
-  return ` ${words.join(' ')} `.includes(` ${phrase.join(' ')} `);
+function isContentWord(word: string): boolean {
+  return ![DETERMINERS, PERSONAL_PRONOUNS, PREPOSITIONS].some(wordClass =>
+    wordClass.has(word),
+  );
 }
 
-/** Lists every run of `wordCount` words that `suggestion` has and `original` lacks. */
-function listNewPhrases(
+/** Lists the words of every run of `runLength` words that `suggestion` has and `original` lacks. */
+function listNewWords(
   original: string[],
   suggestion: string[],
-  wordCount: number,
-): string[][] {
+  runLength: number,
+): string[] {
   return suggestion
-    .slice(wordCount - 1)
-    .map((_, index) => suggestion.slice(index, index + wordCount))
-    .filter(phrase => !containsPhrase(original, phrase));
+    .slice(runLength - 1)
+    .map((_, index) => suggestion.slice(index, index + runLength))
+    .filter(phrase => !containsPhrase(original, phrase))
+    .flat();
 }
 
-/** True if `reply` uses an added word or, where words were only moved or removed, their new order. */
+/**
+ * True if `reply` uses an added word. Almost any reply has an article or a preposition, so for
+ * those, and where words were only moved or removed, it must use a word next to the edit.
+ */
 function isRecastIn(
   reply: string[],
   original: string[],
   suggestion: string[],
 ): boolean {
-  const evidence = [
-    listNewPhrases(original, suggestion, 1),
-    listNewPhrases(original, suggestion, 2),
-  ].find(phrases => phrases.length > 0) ?? [suggestion.slice(-2)];
-  return evidence.some(phrase =>
-    containsPhrase(reply.map(toSecondPerson), phrase.map(toSecondPerson)),
+  const isInReply = (word: string): boolean =>
+    reply.map(toSecondPerson).includes(toSecondPerson(word));
+  const addedWords = listNewWords(original, suggestion, 1);
+  const nearestContentWords =
+    [addedWords, listNewWords(original, suggestion, 2), suggestion]
+      .map(words => words.filter(isContentWord))
+      .find(words => words.length > 0) ?? [];
+  return (
+    nearestContentWords.some(isInReply) &&
+    (addedWords.length === 0 || addedWords.some(isInReply))
   );
 }
 
-/** True if the words of `quote` occur in a row in `text`, as `splitSpokenWords` reads both. */
+/** True if the words of `quote` occur in a row in `text`, as `splitCanonicalWords` reads both. */
 export function containsQuote(text: string, quote: string): boolean {
-  return containsPhrase(splitSpokenWords(text), splitSpokenWords(quote));
+  return containsPhrase(splitCanonicalWords(text), splitCanonicalWords(quote));
 }
 
 /** False for a fragment and for Korean, which are not worth a correction request. */
 export function isCorrectable(learnerText: string): boolean {
-  const englishWords = splitSpokenWords(learnerText).filter(
+  const englishWords = splitCanonicalWords(learnerText).filter(
     word => !containsHangul(word),
   );
   return englishWords.length >= MIN_SENTENCE_WORD_COUNT;
@@ -87,8 +88,8 @@ export function isValidCorrection(
   learnerText: string,
   replyText: string,
 ): boolean {
-  const original = splitSpokenWords(correction.original);
-  const suggestion = splitSpokenWords(correction.suggestion);
+  const original = splitCanonicalWords(correction.original);
+  const suggestion = splitCanonicalWords(correction.suggestion);
   const keepsKorean = original
     .filter(containsHangul)
     .every(word => suggestion.includes(word));
@@ -96,6 +97,6 @@ export function isValidCorrection(
     containsQuote(learnerText, correction.original) &&
     original.join(' ') !== suggestion.join(' ') &&
     keepsKorean &&
-    isRecastIn(splitSpokenWords(replyText), original, suggestion)
+    isRecastIn(splitCanonicalWords(replyText), original, suggestion)
   );
 }

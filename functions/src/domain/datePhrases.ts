@@ -3,6 +3,7 @@
  * "I sat", "a second interview" and "for three days" as dates.
  */
 import { normalizeText } from '../../../contract/text';
+import { DIGIT_WORD } from './numberWords';
 
 const MONTHS =
   'january february march april may june july august september october november december'.split(
@@ -12,11 +13,11 @@ const WEEKDAYS =
   'monday tuesday wednesday thursday friday saturday sunday'.split(' ');
 
 const MONTH = `(?:${MONTHS.join('|')}|jan|feb|mar|apr|jun|jul|aug|sept?|oct|nov|dec)`;
-const WEEKDAY = `(?:${WEEKDAYS.join('|')})`;
+export const WEEKDAY = `(?:${WEEKDAYS.join('|')})`;
 const ORDINAL_WORD = `(?:(?:twenty|thirty)[ -])?(?:first|second|third|(?:four|fif|six|seven|eigh|nin|ten|eleven|twelf|\\w+teen|twentie|thirtie)th)`;
 const DAY = `(?:the )?(?:\\d{1,2}(?:st|nd|rd|th)?|${ORDINAL_WORD})`;
 const YEAR = '(?:,? 20\\d\\d)';
-const DURATION = `(?:\\d{1,3}|a|one|two|three|four|five|six|seven|eight|nine|ten) (?:day|week|month)s?`;
+const DURATION = `(?:\\d{1,3}|a|a few|a couple of|${DIGIT_WORD}|ten) (?:day|week|month)s?`;
 const MODIFIER = '(?:this|next|last)';
 const PART_OF_DAY = '(?:morning|afternoon|evening|night)';
 
@@ -29,6 +30,7 @@ const PHRASES = [
   `(?:in|after) ${DURATION}|${DURATION} (?:later|ago|from now)`,
   `(?:in|to|this|next) ${MONTH}${YEAR}?|in 20\\d\\d`,
   '(?<=(?:on|by|to) )the \\d{1,2}(?:st|nd|rd|th)(?! floor)',
+  `(?<=(?:on|by|to) )the ${ORDINAL_WORD}(?! ?\\w)`,
 ];
 
 const DATE_PHRASE = new RegExp(
@@ -39,6 +41,8 @@ const DATE_PHRASE = new RegExp(
 export const MONTH_NAME = new RegExp(`\\b${MONTH}\\b`, 'i');
 
 const KOREAN_DATE_WORDS: [RegExp, string][] = [
+  // Left undated, because 다다음 주 (the week after next) contains 다음 주 (next week).
+  [/다다음 ?[주달]( ?.요일)?/g, ''],
   [/내일 ?모레|모레/g, 'the day after tomorrow'],
   [/내일/g, 'tomorrow'],
   [/오늘/g, 'today'],
@@ -56,6 +60,13 @@ const KOREAN_DATE_WORDS: [RegExp, string][] = [
     new RegExp(`(?<!\\d)${index + 1}월 ?(\\d{1,2})일`, 'g'),
     `$1 ${month}`,
   ]),
+  ...MONTHS.map((month, index): [RegExp, string] => [
+    new RegExp(`(?<!\\d)${index + 1}월`, 'g'),
+    `in ${month}`,
+  ]),
+  [/(\d+)일 ?[후뒤]/g, 'in $1 days'],
+  [/(\d+)주 ?[후뒤]/g, 'in $1 weeks'],
+  [/(\d+)일(?:에|날)/g, 'on the $1th'],
 ];
 
 /** Returns the English and Korean date phrases of `text` in order, in lower-case English. */

@@ -52,10 +52,11 @@ function resolveDay(phrase: string, today: Dayjs): Dayjs {
   if (year) {
     return today.year(Number(year));
   }
-  const [, dayOfMonth] = /^the (\d+)\w\w$/.exec(phrase) ?? [];
-  if (dayOfMonth) {
-    const monthOffset = Number(dayOfMonth) < today.date() ? 1 : 0;
-    return today.add(monthOffset, 'month').date(Number(dayOfMonth));
+  if (/^the [\w -]+(?:st|nd|rd|th)$/.test(phrase) && !MONTH_NAME.test(phrase)) {
+    // chrono reads an ordinal only beside a month, and January has every day number.
+    const dayOfMonth = dayjs(parseDate(`${phrase} of January`)).date();
+    const monthOffset = dayOfMonth < today.date() ? 1 : 0;
+    return today.add(monthOffset, 'month').date(dayOfMonth);
   }
   const chronoPhrase = phrase
     .replace(/^the week(end)? of /, '')

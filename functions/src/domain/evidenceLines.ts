@@ -1,17 +1,20 @@
 import type { TranscriptLine } from '../../../contract/session';
+import { splitCanonicalWords } from './fluentWords';
+import { applyGloss } from './gloss';
 import {
+  CONNECTING_KEYWORDS,
   extractKeywords,
+  findLastQuestion,
   isSubset,
-  splitSentences,
-  toPlainWords,
 } from './keywords';
 
 /** One learner line, with the companion's line before it. */
 export interface Evidence {
   lineIndex: number;
+  /** The line, with its glossed Korean replaced by the English. */
   text: string;
-  words: string[];
-  /** Includes the keywords of the line's gloss. */
+  spokenText: string;
+  spokenWords: string[];
   keywords: string[];
   hasGloss: boolean;
   companionText: string;
@@ -19,27 +22,45 @@ export interface Evidence {
   question: string;
 }
 
+/** "How did it go?" has no subject of its own, so the rest of `companionText` belongs to it. */
+function findQuestion(companionText: string): string {
+  const question = findLastQuestion(companionText);
+  const refersBack =
+    /\b(?:it|that|there|go)\b/i.test(question) &&
+    extractKeywords(question).every(keyword =>
+      CONNECTING_KEYWORDS.includes(keyword),
+    );
+  return refersBack ? companionText : question;
+}
+
 export function collectEvidence(lines: TranscriptLine[]): Evidence[] {
-  return lines.flatMap(({ speaker, text, gloss = '' }, lineIndex) => {
-    if (speaker !== 'user') {
-      return [];
-    }
-    const previousLine = lines[lineIndex - 1];
-    const companionText =
-      previousLine?.speaker === 'companion' ? previousLine.text : '';
-    return {
-      lineIndex,
-      text,
-      words: toPlainWords(text).split(' '),
-      keywords: extractKeywords(`${text} ${gloss}`),
-      hasGloss: gloss !== '',
-      companionText,
-      question:
-        splitSentences(companionText).findLast(sentence =>
-          sentence.endsWith('?'),
-        ) ?? '',
-    };
-  });
+  return lines.flatMap(
+    ({ speaker, text: spokenText, gloss = '' }, lineIndex) => {
+      if (speaker !== 'user') {
+        return [];
+      }
+      const previousLine = lines[lineIndex - 1];
+      const companionText =
+        previousLine?.speaker === 'companion' ? previousLine.text : '';
+      const text = applyGloss(spokenText, gloss);
+      // A model may write "Min-su" as "Minsu".
+      const joinedWords = (text.match(/\b[a-z]+-[a-z]+/gi) ?? []).map(word =>
+        word.replace('-', ''),
+      );
+      return {
+        lineIndex,
+        text,
+        spokenText,
+        spokenWords: splitCanonicalWords(spokenText),
+        keywords: extractKeywords(
+          [spokenText, gloss, ...joinedWords].join(' '),
+        ),
+        hasGloss: gloss !== '',
+        companionText,
+        question: findQuestion(companionText),
+      };
+    },
+  );
 }
 
 /** Returns the lines that hold every word of `quote`. Models drop repetitions when they quote. */
@@ -47,6 +68,8 @@ export function findQuotedLines(
   quote: string,
   evidence: Evidence[],
 ): Evidence[] {
-  const quoteWords = toPlainWords(quote).split(' ');
-  return evidence.filter(({ words }) => isSubset(quoteWords, words));
+  const quoteWords = splitCanonicalWords(quote);
+  return evidence.filter(({ spokenWords }) =>
+    isSubset(quoteWords, spokenWords),
+  );
 }

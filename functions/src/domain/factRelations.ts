@@ -69,17 +69,22 @@ function isOutcome(
   stored: StoredFact,
   localDate: string,
 ): boolean {
+  // "The interview was difficult" is about "The interview".
+  const event = {
+    ...fact,
+    text: fact.text.replace(/ (?:was|were|went) .*/, ''),
+  };
   if (
     !fact.isPastEvent ||
     !isPlanOrConcern(stored) ||
-    !isSameSubject(fact, stored)
+    !isSameSubject(event, stored)
   ) {
     return false;
   }
   const eventDate = stored.eventDate ?? localDate;
   // "The presentation went well" ends a plan for today. "Made slides for the presentation" does not.
   const addsOnlyResult = isSubset(
-    getSubjectKeywords(fact),
+    getSubjectKeywords(event),
     getSubjectKeywords(stored),
   );
   return (

@@ -9,12 +9,10 @@ import {
   findQuotedLines,
   type Evidence,
 } from './evidenceLines';
-import {
-  findClosestPassages,
-  isSupportedByLine,
-  mentionsRescheduling,
-} from './factEvidence';
-import type { FactProposal } from './factProposal';
+import { findAttributes } from './factAttributes';
+import { isSupportedByLine } from './factEvidence';
+import { normalizeProposal, type FactProposal } from './factProposal';
+import { findClosestPassages, mentionsRescheduling } from './factStatements';
 import { getSubjectKeywords, type FactContent } from './factSubject';
 import { countSharedItems, extractKeywords, splitSentences } from './keywords';
 import { isPlanOrConcern, type StoredFact } from './storedFact';
@@ -33,9 +31,9 @@ const MAX_PROPOSAL_COUNT = 60;
 const DATE_LINE_DISTANCE = 3;
 
 const ADDITION =
-  /\b(?:also (?:work|live)|another|one more|(?:second|side|part.time) job)\b|투잡/i;
+  /\b(?:also (?:work|live|have)|too(?=\W*$)|another|one more|(?:second|side|part.time) job)\b|투잡/i;
 const CHANGE =
-  /\b(?:now|any ?more|no longer|quit|left|new|changed?|moved|instead)\b|그만|이제|옮겼/i;
+  /\b(?:now|any ?more|no longer|quit|left|new|changed?|moved|instead|joined|became|broke up|got \w+ed)\b|그만|이제|옮겼/i;
 const RELATIVE_DATE =
   /^(?:this|next|last) |today|tonight|tomorrow|yesterday| ago$/;
 
@@ -69,7 +67,7 @@ function selectEventDate(
   );
   const spokenText = [
     line.question,
-    ...nearbyLines.map(({ text }) => text),
+    ...nearbyLines.map(nearbyLine => nearbyLine.spokenText),
   ].join(' / ');
   const sentence = findSentence(proposal, line);
   return (
@@ -98,7 +96,10 @@ function formatFactText(
   );
 }
 
-/** A model may replace a fact only if the line is about it, or announces a change at work. */
+/**
+ * A model may replace a fact that the line is about. If the line announces a change, it may also
+ * replace a fact of the same category other than the learner's name, age or home.
+ */
 function canReplace(
   proposal: FactProposal,
   line: Evidence,
@@ -108,10 +109,12 @@ function canReplace(
     ...line.keywords,
     ...extractKeywords(`${line.question} ${proposal.text}`),
   ];
+  const isIdentity =
+    knownFact.category === 'other' && findAttributes(knownFact).length > 0;
   return (
     countSharedItems(getSubjectKeywords(knownFact), lineKeywords) > 0 ||
-    (proposal.category === 'work' &&
-      knownFact.category === 'work' &&
+    (proposal.category === knownFact.category &&
+      !isIdentity &&
       CHANGE.test(line.text))
   );
 }
@@ -125,13 +128,6 @@ function getRelation(
   }
   const sentence = findSentence(proposal, line);
   return ADDITION.test(sentence) && !CHANGE.test(sentence) ? 'addition' : null;
-}
-
-/** A plan that has happened is its outcome, and needs no follow-up. */
-function normalizeCategory(proposal: FactProposal): FactProposal {
-  return proposal.isPastEvent && proposal.category === 'plans'
-    ? { ...proposal, category: 'other' }
-    : proposal;
 }
 
 /** Returns the supported proposals in the order in which the learner said them. */
@@ -186,6 +182,6 @@ export function verifyProposals(
 
   return proposals
     .slice(0, MAX_PROPOSAL_COUNT)
-    .flatMap(proposal => verifyProposal(normalizeCategory(proposal)) ?? [])
+    .flatMap(proposal => verifyProposal(normalizeProposal(proposal)) ?? [])
     .toSorted((first, second) => first.lineIndex - second.lineIndex);
 }

@@ -1,6 +1,25 @@
 import { containsHangul } from '../../../contract/language';
 import { MAX_GLOSS_LENGTH } from '../../../contract/limits';
 import { normalizeText } from '../../../contract/text';
+import { splitFluentWords } from './fluentWords';
+
+const GLOSS_ENTRY = /(.+?) · (.+?)(?:, (?=\S*\p{sc=Hangul})|$)/gu;
+
+/** Korean spacing varies, and a model that copies a run tidies it and its punctuation. */
+function toCompactText(text: string): string {
+  return splitFluentWords(text).join('');
+}
+
+/** Replaces the Korean in `learnerText` with its English from a `formatGloss` result. */
+export function applyGloss(learnerText: string, gloss: string): string {
+  return [...gloss.matchAll(GLOSS_ENTRY)].reduce(
+    (text, [, korean = '', english = '']) =>
+      text.includes(korean)
+        ? text.replace(korean, () => english)
+        : `${text} ${english}`,
+    learnerText,
+  );
+}
 
 /**
  * Formats `translations` as `마감 · deadline, 야근 · overtime`, keeping those whose Korean is in
@@ -14,7 +33,7 @@ export function formatGloss(
     .filter(
       ({ korean, english }) =>
         containsHangul(korean) &&
-        learnerText.includes(normalizeText(korean)) &&
+        toCompactText(learnerText).includes(toCompactText(korean)) &&
         /[a-z]/i.test(english),
     )
     .map(({ korean, english }) => normalizeText(`${korean} · ${english}`));

@@ -3,9 +3,10 @@ import { stem } from 'porter2';
 import { createWordSet, isFiller } from '../../../contract/endOfTurnWords';
 import { splitWords } from '../../../contract/text';
 import { removeDatePhrases } from './datePhrases';
+import { convertNumberWords } from './numberWords';
 
 const STOP_WORDS = createWordSet(`
-  a an the this that these those some any another other all one thing something anything
+  a an the this that these those some any another other all 1 thing something anything
   i me my mine myself we us our you your he him his she her it its they them their learner user
   am is are was were be been being have has had having do does did doing done get gets got getting
   will would can cannot could should must may might gonna wanna let
@@ -18,29 +19,32 @@ const STOP_WORDS = createWordSet(`
   say says said tell told talk talked talking think thinks know feel feels feeling
 `);
 
-/** Words that a stemmer does not join. Learners often say "buy" where a fact has "bought". */
+/**
+ * Each group is a word, then the irregular forms and synonyms that a stemmer does not join to it.
+ * Learners say "buy" and "test" where a model writes "bought" and "exam".
+ */
 const BASE_FORMS = new Map(
-  [
-    ...`ate:eat became:become bought:buy broke:break came:come drank:drink fought:fight found:find
-    gave:give goes:go grew:grow left:leave lost:lose made:make met:meet ran:run saw:see slept:sleep
-    sold:sell took:take went:go won:win wrote:write children:child kid:child kids:child mom:mother
-    mum:mother dad:father favourite:favorite two:2 three:3 four:4 five:5 six:6 seven:7 eight:8
-    nine:9 ten:10`.matchAll(/(\w+):(\w+)/g),
-  ].map(([, word, baseForm]) => [word, baseForm]),
+  `become became, begin began, break broke broken, build built, buy bought, catch caught, come came,
+  drink drank, drive drove, eat ate eaten, fall fell, fight fought, find found, fly flew,
+  forget forgot, give gave, go goes went gone, grow grew, leave left, lose lost, make made, meet met,
+  pay paid, ride rode, run ran, see saw seen, sell sold, sing sang, sleep slept, spend spent,
+  swim swam, take took taken, teach taught teacher, win won, write wrote,
+  child children kid kids, colleague coworker coworkers, dog puppy, exam test tests, father dad,
+  favorite favourite, mother mom mum, movie film films, trip travel traveling traveled`
+    .split(/,\s+/)
+    .map(group => group.split(' '))
+    .flatMap(([baseForm, ...variants]) =>
+      variants.map(variant => [variant, baseForm] as const),
+    ),
 );
 
+/** "Can't wait", "never miss" and "bus stop" negate nothing. "I no like" is a learner's "don't". */
 const NEGATION =
-  /\b(?:not(?! only| bad)|no longer|never|(?<!\b(?:can|couldn)')(?<=n')t|hates?|dislikes?|quits?|stop(?:s|ped)?|left|resigned|(?:has|have) no|can't stand)\b/;
+  /\b(?:not(?! only| bad)|no longer|never(?! miss)|(?:\w+n't|cannot)(?! wait| live without| stop)|hates?|dislikes?|avoids?|quits?|(?<!bus )stop(?:s|ped)?|left|resigned|(?:i|has|have) no)\b/;
 
-const RELATIVES =
-  'wife|husband|partner|(?:girl|boy)friend|sons?|daughters?|child(?:ren)?|kids?|baby|(?:grand)?(?:mother|father|parents?)|grandma|grandpa|mom|mum|dad|sisters?|brothers?|family|dogs?|cats?|puppy';
-const ACQUAINTANCES =
-  'friends?|boss|manager|leader|co-?workers?|colleagues?|neighbou?rs?|roommate|teacher|cousins?|aunt|uncle|niece|nephew';
-
-export const RELATIVE = new RegExp(`\\b(?:${RELATIVES})\\b`, 'i');
-export const OTHER_PERSON = new RegExp(
-  `\\b(?:${RELATIVES}|${ACQUAINTANCES})\\b`,
-  'i',
+/** A fact may add these to the learner's words: "I'm Jiho" gives "Name is Jiho". */
+export const CONNECTING_KEYWORDS = extractKeywords(
+  'name called live work job employed own like love enjoy prefer interested want plan go try use play year old',
 );
 
 /** Lower-case words without fillers or punctuation, separated by single spaces. */
@@ -54,9 +58,18 @@ export function splitSentences(text: string): string[] {
   return text.split(/(?<=[.?!])(?<!\.\.|\b(?:Mrs?|Ms|Dr)\.)\s+/);
 }
 
+/** Returns '' if `text` has no question. */
+export function findLastQuestion(text: string): string {
+  return (
+    splitSentences(text).findLast(sentence => sentence.endsWith('?')) ?? ''
+  );
+}
+
 /** Returns the distinct stems of the content words in `text`, without its dates. */
 export function extractKeywords(text: string): string[] {
-  const stems = splitWords(removeDatePhrases(text).replaceAll('-', ' '))
+  const stems = splitWords(
+    convertNumberWords(removeDatePhrases(text)).replaceAll('-', ' '),
+  )
     .filter(word => !word.endsWith("n't"))
     // Drops a possessive, a contracted verb or a Korean particle: "Mina's", "I'm", "meeting이".
     .map(word => word.replace(/'.*|(?<=[a-z])\p{Script=Hangul}+$/u, ''))

@@ -1,12 +1,13 @@
 /** Detects the requests that change a session from the learner's words alone, never from the model. */
 import { normalizeText } from '../../../contract/text';
-import { splitFluentWords } from './fluentWords';
+import { containsPhrase, splitFluentWords } from './fluentWords';
 import {
   COURTESY,
   GOODBYE_PHRASES,
   REPEAT_PHRASES,
   SLOWER_PHRASES,
 } from './intentPhrases';
+import { findLastQuestion } from './keywords';
 import { mentionsSelfHarm } from './selfHarm';
 
 export type LearnerIntent = 'selfHarm' | 'goodbye' | 'slower' | 'repeat';
@@ -28,11 +29,17 @@ const MAX_REQUEST_WORD_COUNT = 14;
 
 /** These two apply to the whole turn. After "Yes," the same words answer a question. */
 const BARE_GOODBYE =
-  /^((sorry|ok|okay|anyway|oh)\W+)*(i )?(have to|need to|got to|gotta) go\W*$/i;
+  /^((sorry|ok|okay|anyway|oh)\W+)*(i )?(have to|need to|got to|gotta) go\W*(thank[^.?]*\W*)?$/i;
 const BARE_REPEAT_REQUEST = /^(sorry\W*|(i['’]m sorry|huh|[네예응뭐])\?)$/i;
+/** "Bye, I need to sleep" and "I'm home now so bye", but not "Bye bye, my old phone". */
+const BYE_WITH_REASON =
+  /(^|, )(good ?)?bye, (i|it)\b|\b(so|okay|ok) (good ?)?bye$/;
 const RESUMPTION = /\b(wait|actually|by the way|one more|question)\b|잠깐|\?/i;
+/** "Good night?" asks about the words. "Can we stop here?" is a request. */
+const ECHO_QUESTION = /(?<!\bcan we [^.!?]*)\?\W*$/i;
 const REPORTED_SPEECH =
-  /["“][^"“”]*["”]|\b(said|says|told \w+|shouted|asked|(i|we|they|to|do you) say)\b[^.!?]*/gi;
+  /["“][^"“”]*["”]|\b(said|says|(?<!^|[.,!?] |please |(can|could|would|will) you )say(?! (it|that|again))|tells? (?!me)|told|shouted|asked|wrote|texted|(was|is) like|(word|title|name) (is|was))\b[^.!?]*/gi;
+const EXPLICIT_REQUEST = /\b(please|your?|speak|talk|say|slow down)\b|말|얘기/;
 
 /** Returns the clauses of `text` as lower-case words, without reported speech. */
 function splitOwnClauses(text: string): string[] {
@@ -49,12 +56,33 @@ function matchesClause(pattern: RegExp, clause: string): boolean {
   );
 }
 
-function isGoodbye(text: string, clauses: string[]): boolean {
-  const saysBye = clauses.some(clause => /^(good ?)?bye$/.test(clause));
+/** "Slowly" after "Do you eat fast or slowly?" is an answer. After "Should I talk slowly?" it is not. */
+function isAnswerTo(question: string, clause: string): boolean {
   return (
-    matchesClause(GOODBYE_CLAUSE, clauses.at(-1) ?? '') ||
+    !/\b(i|we|me)\b/i.test(question) &&
+    containsPhrase(splitFluentWords(question), clause.split(' '))
+  );
+}
+
+function isGoodbye(text: string, clauses: string[]): boolean {
+  return (
+    (matchesClause(GOODBYE_CLAUSE, clauses.at(-1) ?? '') &&
+      !ECHO_QUESTION.test(text)) ||
     BARE_GOODBYE.test(text) ||
-    (saysBye && !RESUMPTION.test(text))
+    (BYE_WITH_REASON.test(clauses.join(', ')) && !RESUMPTION.test(text))
+  );
+}
+
+/** A clause without a verb counts only beside other requests: "I improve, but slowly" is none. */
+function isSlowerRequest(clauses: string[]): boolean {
+  const requests = clauses.filter(clause =>
+    matchesClause(SLOWER_CLAUSE, clause),
+  );
+  const hasOnlyRequests = clauses.every(
+    clause => requests.includes(clause) || matchesClause(REPEAT_CLAUSE, clause),
+  );
+  return requests.some(
+    clause => hasOnlyRequests || EXPLICIT_REQUEST.test(clause),
   );
 }
 
@@ -67,7 +95,11 @@ function isRepeatRequest(text: string, clauses: string[]): boolean {
     : BARE_REPEAT_REQUEST.test(text);
 }
 
-export function detectLearnerIntent(learnerText: string): LearnerIntent | null {
+/** `companionText` is the companion's line that `learnerText` follows. */
+export function detectLearnerIntent(
+  learnerText: string,
+  companionText: string = '',
+): LearnerIntent | null {
   const text = normalizeText(learnerText);
   if (mentionsSelfHarm(text)) {
     return 'selfHarm';
@@ -75,10 +107,14 @@ export function detectLearnerIntent(learnerText: string): LearnerIntent | null {
   const clauses = splitOwnClauses(text).filter(
     clause => !matchesClause(COURTESY_CLAUSE, clause),
   );
-  if (isGoodbye(text, clauses)) {
+  const question = findLastQuestion(companionText);
+  const unpromptedClauses = clauses.filter(
+    clause => !isAnswerTo(question, clause),
+  );
+  if (isGoodbye(text, unpromptedClauses)) {
     return 'goodbye';
   }
-  if (clauses.some(clause => matchesClause(SLOWER_CLAUSE, clause))) {
+  if (isSlowerRequest(unpromptedClauses)) {
     return 'slower';
   }
   return isRepeatRequest(text, clauses) ? 'repeat' : null;

@@ -3,11 +3,11 @@ import { isFiller } from '../../../contract/endOfTurnWords';
 import { containsHangul, detectLineLanguage } from '../../../contract/language';
 import { LEVELS, type Level } from '../../../contract/primitives';
 import { splitWords } from '../../../contract/text';
+import { removeRepetitions } from './fluentWords';
 import { splitSentences } from './keywords';
 
 /** A session with fewer learner words is no evidence. */
 const MIN_WORD_COUNT = 30;
-const MAX_REPEATED_PHRASE_LENGTH = 3;
 
 /** With this exponent, a share of 0.87 halves the fluency score. */
 const ENGLISH_SHARE_EXPONENT = 5;
@@ -42,21 +42,11 @@ function countEnglishWords(sentence: string[]): number {
   const words = sentence.filter(
     word => /[a-z\d]/.test(word) && !isFiller(word),
   );
-  const keptWords: string[] = [];
-  for (const [index, word] of words.entries()) {
-    if (word.length > 1 && words[index + 1]?.startsWith(word)) {
-      continue;
-    }
-    keptWords.push(word);
-    for (let length = 1; length <= MAX_REPEATED_PHRASE_LENGTH; length++) {
-      const phrase = keptWords.slice(-length).join(' ');
-      if (phrase === keptWords.slice(-2 * length, -length).join(' ')) {
-        keptWords.length -= length;
-        break;
-      }
-    }
-  }
-  return keptWords.length;
+  const isFalseStart = (word: string, index: number): boolean =>
+    word.length > 1 && Boolean(words[index + 1]?.startsWith(word));
+  return removeRepetitions(
+    words.filter((word, index) => !isFalseStart(word, index)),
+  ).length;
 }
 
 function sumNumbers(numbers: number[]): number {

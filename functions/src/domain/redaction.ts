@@ -5,11 +5,17 @@ import type {
 } from '../../../contract/session';
 import { joinText, normalizeText } from '../../../contract/text';
 import {
+  CONNECTING_KEYWORDS,
   countSharedItems,
   extractKeywords,
   splitSentences,
   toPlainWords,
 } from './keywords';
+import {
+  containsSecret,
+  containsSecretNumber,
+  findSecretValues,
+} from './secrets';
 
 export interface RedactedTranscript {
   lines: TranscriptLine[];
@@ -17,41 +23,23 @@ export interface RedactedTranscript {
   removedKeywords: string[];
 }
 
-const SECRET_LABEL =
-  /\b(?:pass ?(?:word|code|phrase)s?|pin (?:is|number|code)|my pin|cv[cv]|(?:door|security) code|(?:card|account|resident|registration|passport|social security|id) numbers?)\b|비밀 ?번호|비번|패스워드|암호(?!화)|(?:카드|계좌|주민 ?(?:등록)?|여권) ?번호/;
-/** Account, resident and card numbers have 10 to 16 digits. A price has commas with no space. */
-const LONG_NUMBER = /\d(?:(?:[,.]? |-| - )?\d){9}/;
-const SPOKEN_NUMBER =
-  /(?:\b(?:zero|oh|one|two|three|four|five|six|seven|eight|nine)\b ?){6}|(?:[공영일이삼사오육칠팔구] ?){8}/;
-/** The value of a secret whose label was in the previous line. */
-const CODE = /\d{4}|\d \d|[a-z]\d/i;
-const ENDS_BEFORE_VALUE = /(?:\bis|\bnumber|[은는])$/;
-
 /** Each of these refers back to what was said before it. */
 const RETRACTION = new RegExp(
   [
-    /(?<!\b(?:i|we|they|don't|not|never|won't|can't|always|often|sometimes|usually|i'll|will|(?:i|we) can|(?<!you )to) )\bforget (?:about )?(?:that|this|it|everything|what i|i (?:said|told))\b/,
+    /(?<!\b(?:i|we|they|don't|not|never|won't|can't|always|often|sometimes|usually|easily|i'll|will|(?:i|we) can|(?<!you )to) )\bforget (?:about )?(?:that|this|it|everything|what i|i (?:said|told))\b/,
     /(?<!\b(?:i|we|they|you|really|still) )\b(?:don't|do not) (?:remember|save) (?:that|this|it)\b/,
     /\b(?:that|this)(?:'s| is| was) my (?:\w+ )?(?:password|pin|(?:card|account|resident) number)/,
-    /잊어 ?(?:줘|주세요|버려)|기억하지 ?(?:마|말)|못 ?들은 ?걸로/,
+    /\bplease (?:forget|don't remember)\b|\bforget please\b/,
+    /(?:^|please |you )(?:delete|erase) (?:that|this|it|what i)\b/,
+    /(?:잊어|지워)(?: ?줘| ?주세요| ?버려$|$)|포겟 [댓잇]|기억하지 ?(?:마|말)|못 ?들은 ?걸로/,
   ]
     .map(({ source }) => source)
     .join('|'),
 );
 const RETRACTION_KEYWORDS = extractKeywords(
-  'forget remember save wait mind want well 그거 그건 방금 아까 지금 제가 내가 말한 한 말은 얘기는 건 거 거는 아니 그냥',
+  `forget remember save delete erase wait mind want well secret private embarrassing kidding joke
+  그거 그건 방금 아까 지금 제가 내가 말한 한 말은 얘기는 건 거 거는 아니 그냥`,
 );
-
-function containsSecretNumber(text: string): boolean {
-  return (
-    LONG_NUMBER.test(normalizeText(text)) ||
-    SPOKEN_NUMBER.test(toPlainWords(text))
-  );
-}
-
-function containsSecret(text: string): boolean {
-  return SECRET_LABEL.test(toPlainWords(text)) || containsSecretNumber(text);
-}
 
 function findRetraction(text: string): RegExpExecArray | null {
   return RETRACTION.exec(toPlainWords(text));
@@ -65,13 +53,6 @@ function retractsPreviousLine(text: string): boolean {
     extractKeywords(match.input.slice(0, match.index)).every(keyword =>
       RETRACTION_KEYWORDS.includes(keyword),
     )
-  );
-}
-
-function continuesSecret(previousText: string, text: string): boolean {
-  return (
-    containsSecret(previousText) &&
-    (ENDS_BEFORE_VALUE.test(toPlainWords(previousText)) || CODE.test(text))
   );
 }
 
@@ -92,11 +73,12 @@ function redactText(text: string): string {
 /** Maps each learner line that loses text to the text that remains. */
 function redactLearnerLines(
   learnerLines: TranscriptLine[],
+  secretValues: Set<TranscriptLine>,
 ): Map<TranscriptLine, string> {
   const entries = learnerLines.map((line, index): [TranscriptLine, string] => {
     const isRemoved =
       retractsPreviousLine(learnerLines[index + 1]?.text ?? '') ||
-      continuesSecret(learnerLines[index - 1]?.text ?? '', line.text);
+      secretValues.has(line);
     return [line, isRemoved ? '' : redactText(line.text)];
   });
   return new Map(
@@ -116,18 +98,20 @@ export function containsRemovedText(
 
 export function redactTranscript(lines: TranscriptLine[]): RedactedTranscript {
   const learnerLines = lines.filter(({ speaker }) => speaker === 'user');
-  const redactedTexts = redactLearnerLines(learnerLines);
-  const keptKeywords = new Set(
-    learnerLines.flatMap(line =>
+  const redactedTexts = redactLearnerLines(
+    learnerLines,
+    findSecretValues(lines),
+  );
+  const keptKeywords = new Set([
+    ...CONNECTING_KEYWORDS,
+    ...RETRACTION_KEYWORDS,
+    ...learnerLines.flatMap(line =>
       extractKeywords(redactedTexts.get(line) ?? line.text),
     ),
-  );
+  ]);
   const removedKeywords = extractKeywords(
     [...redactedTexts.keys()].map(({ text }) => text).join(' '),
-  ).filter(
-    keyword =>
-      !keptKeywords.has(keyword) && !RETRACTION_KEYWORDS.includes(keyword),
-  );
+  ).filter(keyword => !keptKeywords.has(keyword));
 
   const keptLines: TranscriptLine[] = [];
   let isReplyToRemovedText = false;

@@ -1,8 +1,8 @@
 import type { InterfaceLanguage } from '../../../contract/primitives';
 import { joinText } from '../../../contract/text';
+import { findAttributes } from './factAttributes';
 import { findRelatedFacts } from './factRelations';
 import type { FactProposal } from './factProposal';
-import { findAttributes } from './factSubject';
 import { verifyProposals, type VerifiedFact } from './factVerification';
 import { splitSentences } from './keywords';
 import { containsRemovedText, type RedactedTranscript } from './redaction';

@@ -8,13 +8,10 @@ import { MAX_PROMPT_FACT_COUNT } from '../../../contract/limits';
 import { dateTimeSchema } from '../../../contract/primitives';
 import { MONTH_NAME } from './datePhrases';
 import { findEventDates } from './eventDate';
-import {
-  findAttributes,
-  getSubjectKeys,
-  type FactContent,
-} from './factSubject';
-import { RELATIVE } from './keywords';
+import { findAttributes } from './factAttributes';
+import { getSubjectKeys, type FactContent } from './factSubject';
 import { getLocalDate } from './localDate';
+import { FAMILY_MEMBER } from './people';
 
 export const FOLLOW_UP_CATEGORIES: FactCategory[] = ['plans', 'concerns'];
 
@@ -36,15 +33,15 @@ export function isPlanOrConcern({ category }: FactContent): boolean {
 }
 
 function getPriority(fact: FactContent): number {
-  if (fact.isPastEvent || isPlanOrConcern(fact)) {
-    return PRIORITIES.transient;
-  }
   const isJobTitle =
     fact.category === 'work' && /^(is an?|works in) /i.test(fact.text);
   if (isJobTitle || findAttributes(fact).length > 0) {
     return PRIORITIES.attribute;
   }
-  return RELATIVE.test(fact.text) ? PRIORITIES.family : PRIORITIES.lasting;
+  if (fact.isPastEvent || isPlanOrConcern(fact)) {
+    return PRIORITIES.transient;
+  }
+  return FAMILY_MEMBER.test(fact.text) ? PRIORITIES.family : PRIORITIES.lasting;
 }
 
 /** Fields that exist only for queries. No rule reads them back, so an edit cannot make one wrong. */

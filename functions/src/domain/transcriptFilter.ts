@@ -1,6 +1,7 @@
-/** Removes what recognizers invent for noise: stock captions, their own hint and loops. */
+/** Removes announcements, and what recognizers invent for noise: captions, their hint and loops. */
 import { MAX_LINE_LENGTH } from '../../../contract/limits';
 import { normalizeText, splitWords } from '../../../contract/text';
+import { isAnnouncement } from './announcement';
 
 export interface FilteredTranscript {
   /** Empty for noise and for unintelligible speech. */
@@ -9,7 +10,8 @@ export interface FilteredTranscript {
   isUnintelligible: boolean;
 }
 
-const SOUND_ANNOTATION = /\[[^[\]]*\]|\([^()]*\)|\*[^*]*\*|<\|[^|]*\|>|[♪♫]/g;
+const SOUND_ANNOTATION =
+  /\[[^[\]]*\]|\([^()]*\)|(?<!\S)\*[^*]+\*|<\|[^|]*\|>|[♪♫]/g;
 
 /** Whole sentences from the video subtitles on which recognizers were trained. */
 const STOCK_CAPTIONS = [
@@ -25,7 +27,8 @@ const STOCK_CAPTIONS = [
   /^(mbc|kbs|sbs|ytn) 뉴스 \S+입니다$/,
 ];
 
-const MIN_HINT_ECHO_WORD_COUNT = 3;
+/** Fewer words of the hint, such as "and, uh, it don't", are ordinary learner speech. */
+const MIN_HINT_ECHO_WORD_COUNT = 5;
 const MIN_HINT_ECHO_SHARE = 0.75;
 
 /** People repeat themselves a few times. A decoder loop runs longer than both of these. */
@@ -109,6 +112,7 @@ export function filterTranscript(
     .slice(0, MAX_LINE_LENGTH)
     .split(/(?<=[.!?]) /)
     .filter(sentence => !isHintEcho(sentence, hint))
+    .filter(sentence => !isAnnouncement(sentence))
     .filter(sentence => !isStockCaption(collapseLoops(sentence)));
   const text = collapseLoops(sentences.join(' '));
   const isUnintelligible = isMostlyForeignScript(text);

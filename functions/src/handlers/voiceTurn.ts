@@ -8,7 +8,7 @@ import type {
   VoiceTurnRequest,
   VoiceTurnResponse,
 } from '../../../contract/turn';
-import { runTurn, type TurnRequest } from '../ai/turn';
+import { runTurn, warmUpTurn, type TurnRequest } from '../ai/turn';
 import type { ServerDependencies } from '../dependencies';
 import type { Usage } from '../domain/usage';
 import { getSessionRef, getUserRef } from '../store/paths';
@@ -63,7 +63,10 @@ export async function handleVoiceTurn(
 ): Promise<VoiceTurnResponse> {
   if (request.kind === 'warmup') {
     // A new instance opens its Firestore connection on the first read.
-    await getUserRef(dependencies.firestore, uid).get();
+    await Promise.all([
+      getUserRef(dependencies.firestore, uid).get(),
+      warmUpTurn(dependencies.ai),
+    ]);
     return { outcome: 'noReply' };
   }
   await reserveUsage(dependencies, uid, calculateUsage(request), () =>

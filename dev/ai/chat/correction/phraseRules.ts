@@ -1,9 +1,9 @@
+import { WEEKDAY } from '../../../../functions/src/domain/datePhrases';
+import { PERSON } from '../../../../functions/src/domain/people';
 import {
   createAlternation,
   INTENSIFIER,
-  PERSON,
   PHRASE_END,
-  WEEKDAY,
 } from '../english/wordClasses';
 import type { CorrectionRule } from './rule';
 

@@ -1,5 +1,6 @@
+import { PERSON } from '../../../../functions/src/domain/people';
 import { conjugateVerb } from '../english/grammar';
-import { ACTION_VERB, PERSON, STATE_VERB, TIME } from '../english/wordClasses';
+import { ACTION_VERB, STATE_VERB, TIME } from '../english/wordClasses';
 
 /** Returns the alternation `verbs` with each verb in `form`. */
 export function conjugateAlternation(

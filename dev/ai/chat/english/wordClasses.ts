@@ -1,4 +1,5 @@
 /** Closed word lists, as regular expression sources. A word outside them is never corrected. */
+import { WEEKDAY } from '../../../../functions/src/domain/datePhrases';
 
 /** Joins a comma-separated list into a non-capturing alternation. */
 export function createAlternation(list: string): string {
@@ -13,14 +14,6 @@ export function compileWordPattern(source: string): RegExp {
 export function compileWordList(list: string): RegExp {
   return compileWordPattern(createAlternation(list));
 }
-
-export const RELATIVE = createAlternation(`
-  mother, father, mom, dad, sister, brother, wife, husband, son, daughter, baby, grandmother,
-  grandfather, grandma, grandpa, aunt, uncle, cousin, niece, nephew, boyfriend, girlfriend`);
-
-export const PERSON = createAlternation(`
-  ${RELATIVE}, friend, boss, manager, team leader, coworker, colleague, teacher, roommate,
-  neighbor, dog, cat, puppy`);
 
 export const JOB = createAlternation(`
   student, teacher, nurse, doctor, engineer, developer, programmer, designer, worker, accountant,
@@ -53,8 +46,6 @@ export const ACTION_VERB = createAlternation(`
 export const STATE_VERB = createAlternation(
   'like, love, hate, want, need, know, think, agree, understand, say',
 );
-
-export const WEEKDAY = '(?:mon|tues|wednes|thurs|fri|satur|sun)day';
 
 export const PAST_TIME = createAlternation(`
   yesterday(?: morning| afternoon| evening| night)?,

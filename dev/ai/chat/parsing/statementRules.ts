@@ -1,9 +1,5 @@
-import {
-  createAlternation,
-  EVENT,
-  JOB,
-  RELATIVE,
-} from '../english/wordClasses';
+import { RELATIVE } from '../../../../functions/src/domain/people';
+import { createAlternation, EVENT, JOB } from '../english/wordClasses';
 
 export type StatementKind =
   | 'name'

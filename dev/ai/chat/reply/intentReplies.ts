@@ -1,8 +1,9 @@
+import { splitSentences } from '../../../../functions/src/domain/keywords';
 import type { LearnerIntent } from '../../../../functions/src/domain/learnerIntent';
 import { capitalizeText } from '../english/grammar';
 import { findLearnerName } from '../factPhrases';
+import { removeLeadIn } from '../leadIns';
 import { sortByLastUse, type Conversation } from './conversation';
-import { TRANSITIONS } from './nextQuestions';
 
 const REPEAT_PREFIXES = [
   'Sure.',
@@ -17,17 +18,14 @@ const SLOWER_PREFIXES = [
   'Of course, no hurry.',
 ];
 
-const TRANSITION_PATTERN = new RegExp(`^(?:${TRANSITIONS.join('|')}) `);
-
 function repeatLastSentence(
   prefixes: string[],
   conversation: Conversation,
 ): string {
   const [prefix] = sortByLastUse(prefixes, conversation);
-  const sentence = conversation.lastCompanionText
-    .split(/(?<=[.!?]) /)
-    .at(-1)
-    ?.replace(TRANSITION_PATTERN, '');
+  const sentence = removeLeadIn(
+    splitSentences(conversation.lastCompanionText).at(-1) ?? '',
+  );
   return `${prefix} ${capitalizeText(sentence || 'How are you today?')}`;
 }
 

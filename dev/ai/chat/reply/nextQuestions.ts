@@ -1,4 +1,5 @@
 import { detectSentiment } from '../english/sentiment';
+import { addLeadIn, LEAD_INS_BY_LEVEL } from '../leadIns';
 import type { TurnClause } from '../parsing/learnerTurn';
 import { findTopic, TOPICS, type Topic } from '../topics';
 import { sortByLastUse, type Conversation } from './conversation';
@@ -10,7 +11,6 @@ const PROFILE_QUESTIONS = [
   'What do you like to do for fun?',
   'What are your plans this week?',
 ];
-export const TRANSITIONS = ['So,', 'By the way,', 'Anyway,', "I'm curious,"];
 
 /** Pairs a question with the facts that already answer it. */
 const ANSWERING_FACTS: [questionPattern: RegExp, factPattern: RegExp][] = [
@@ -99,10 +99,13 @@ export function rankQuestions(
     .filter(
       question => !(hasStatedFeeling && /^How \w+ you feel/.test(question)),
     );
-  const [transition] = sortByLastUse(TRANSITIONS, conversation);
+  const { sameTopic, newTopic } = LEAD_INS_BY_LEVEL[conversation.level];
+  const [sameTopicLeadIn] = sortByLastUse(sameTopic, conversation);
+  const [newTopicLeadIn] = sortByLastUse(newTopic, conversation);
   return sortByLastUse(questions, conversation).map(question =>
-    relevantQuestions.includes(question)
-      ? question
-      : `${transition} ${question.charAt(0).toLowerCase()}${question.slice(1)}`,
+    addLeadIn(
+      question,
+      relevantQuestions.includes(question) ? sameTopicLeadIn : newTopicLeadIn,
+    ),
   );
 }

@@ -29,11 +29,11 @@ Write both in English for "en", and in friendly Korean (해요체) for "ko". The
 
 Fields of a fact:
 - "quote": the learner's words that state it, copied exactly from one learner line, mistakes included.
-- "category": "work", "likes" (dislikes too), "concerns" (current worries), "plans" (not yet happened) or "other".
-- "text": one short English statement about one thing, with no date. Reuse the learner's nouns and verbs, and add no detail. Omit the subject when it is the learner: "Name is Jiho", "Works at a hospital", "Works as a nurse", "Lives in Suwon", "Likes baseball", "Does not like crowds", "Is worried about rent", "Has a job interview". Name any other subject: "Brother plays the drums".
+- "category": "work", "likes" (dislikes too), "concerns" (current worries), "plans" (any event that has not happened yet, at work too) or "other".
+- "text": one short English statement about one thing, with no date. Reuse the learner's nouns and verbs, or those of the gloss, and add no detail. If the learner repeats a known fact, reuse its wording. Omit the subject when it is the learner: "Name is Jiho", "Works at a hospital", "Works as a nurse", "Lives in Suwon", "Likes baseball", "Does not like crowds", "Is worried about rent", "Has a job interview". Name any other subject: "Brother plays the drums".
 - "datePhrase": for a plan, the learner's words for its day ("tomorrow", "next Friday"), translated if they were Korean. Never calculate a date. Otherwise null.
 - "isPastEvent": true for a single event that is over, such as the outcome of a plan. False for what stays true or is still ahead.
-- "replaces": the index of each known fact that is no longer true because of this one: a previous job or home, a plan that moved, happened or was canceled, a worry that ended. For a change, list only the new state.
+- "replaces": the index of each known fact that is no longer true because of this one: a previous job or home, a plan that moved, happened or was canceled, a worry that ended. For a change, list only the new state: "Lives in Suwon" for a move, and the plan itself with its new "datePhrase" for a postponement.
 
 Example. Known: {"index": 0, "category": "plans", "text": "Has a job interview on 3 May"}. The learner said "Interview was good! I move to Suwon next Saturday."
 {"summary": "Your job interview went well, and you are getting ready to move to Suwon.", "topic": "your move to Suwon", "facts": [{"quote": "Interview was good!", "category": "work", "text": "The job interview went well", "datePhrase": null, "isPastEvent": true, "replaces": [0]}, {"quote": "I move to Suwon next Saturday.", "category": "plans", "text": "Is moving to Suwon", "datePhrase": "next Saturday", "isPastEvent": false, "replaces": []}]}`;
