@@ -62,6 +62,17 @@ test('a segment includes at least 300 ms before the onset', () => {
   );
 });
 
+test('a pause of under a second is kept whole', () => {
+  const [, first, , second] = detectEvents([
+    ...WORD,
+    ...repeatFrames(28, 0),
+    ...WORD,
+    ...SILENCE,
+  ]);
+
+  expect(second.samples[0]).toBe(first.samples.at(-1) + 1);
+});
+
 test('a pause reports the silence at the end of its segment', () => {
   const [, pause] = detectEvents([...WORD, ...SILENCE]);
   const frameCount = pause.samples.length / FRAME_SAMPLE_COUNT;

@@ -34,6 +34,8 @@ export class SpeechDetector {
   private startScore = 0;
   /** Time since the last frame of detected speech. */
   private silenceMs = Infinity;
+  /** The length of the open segment, without the audio that precedes the start of speech. */
+  private segmentMs = 0;
   private frames: Int16Array[] = [];
 
   processFrame(
@@ -62,12 +64,12 @@ export class SpeechDetector {
       0,
       this.startScore + probability - NEUTRAL_PROBABILITY,
     );
-    if (this.startScore === 0) {
+    const followsSpeech = this.silenceMs <= RESUME_WINDOW_MS;
+    // A short pause is kept whole, because noise may have masked a soft word in it.
+    if (this.startScore === 0 && !followsSpeech) {
       this.frames = this.frames.slice(-PRE_ROLL_FRAME_COUNT);
     }
-    const requiredScore =
-      this.silenceMs <= RESUME_WINDOW_MS ? RESUME_SCORE : START_SCORE;
-    if (this.startScore < requiredScore) {
+    if (this.startScore < (followsSpeech ? RESUME_SCORE : START_SCORE)) {
       return null;
     }
     this.isInSpeech = true;
@@ -79,6 +81,7 @@ export class SpeechDetector {
     probability: number,
     maxSegmentMs: number,
   ): SpeechEvent | null {
+    this.segmentMs += FRAME_MS;
     if (probability < SILENCE_PROBABILITY) {
       this.silenceMs += FRAME_MS;
       return this.silenceMs < PAUSE_FRAME_COUNT * FRAME_MS
@@ -86,11 +89,10 @@ export class SpeechDetector {
         : this.flushSegment();
     }
     const followsGap = this.silenceMs > 0;
-    const segmentMs = this.frames.length * FRAME_MS;
     this.silenceMs = 0;
     if (
-      segmentMs >= maxSegmentMs ||
-      (followsGap && segmentMs >= LONG_SEGMENT_MS)
+      this.segmentMs >= maxSegmentMs ||
+      (followsGap && this.segmentMs >= LONG_SEGMENT_MS)
     ) {
       return { type: 'speechContinued', samples: this.takeSamples() };
     }
@@ -98,6 +100,7 @@ export class SpeechDetector {
   }
 
   private takeSamples(): Int16Array {
+    this.segmentMs = 0;
     return concatSamples(this.frames.splice(0));
   }
 }

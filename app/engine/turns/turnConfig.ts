@@ -19,8 +19,8 @@ export const LINE_SPLIT_LENGTH = 3_000;
 
 /** The companion's volume while overlapping speech is being classified. */
 export const DUCKED_VOLUME = 0.15;
-/** Overlapping speech is transcribed in segments of this length, pre-roll included. */
-export const OVERLAP_SEGMENT_MS = 1_000;
+/** Overlapping speech is transcribed in segments of this length. */
+export const OVERLAP_SEGMENT_MS = 700;
 /** Speech that starts this early in a reply continues the learner's previous line. */
 export const CONTINUATION_WINDOW_MS = 700;
 /** A "yeah" that starts this close to the end of a question is its answer. */
