@@ -17,6 +17,8 @@ async function runTests(): Promise<void> {
       env: {
         ...process.env,
         ...stack.emulatorEnv,
+        // Vite has set this to `development`, and Jest sets it only when it is missing.
+        NODE_ENV: 'test',
         DORAN_TEST_STACK: JSON.stringify(stack),
       },
     },

@@ -22,6 +22,8 @@ const { api, identity } = createFirebaseServices(
 );
 
 onnxRuntime.env.wasm.wasmPaths = { wasm: wasmUrl };
+// Initializing the runtime blocks the main thread, which would freeze the first countdown.
+const sileroSession = await onnxRuntime.InferenceSession.create(sileroModelUrl);
 
 const services: Services = {
   ...deviceServices,
@@ -31,9 +33,7 @@ const services: Services = {
     ...rejectWhileOffline({ signIn: identity.signIn }, connectivity),
   },
   locale: deviceLocale,
-  loadVadModel: createSileroLoader(onnxRuntime, () =>
-    onnxRuntime.InferenceSession.create(sileroModelUrl),
-  ),
+  loadVadModel: createSileroLoader(onnxRuntime, async () => sileroSession),
 };
 
 // The default on a phone. Without it, inactive tabs stay focusable behind the active one.
