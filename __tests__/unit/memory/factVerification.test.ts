@@ -95,6 +95,7 @@ describe('evidence', () => {
       'Lives in Busan',
     ],
     [[SUGGESTION, 'What is jazz?'], 'likes', 'Likes jazz'],
+    [[SUGGESTION, 'Oh, jazz!'], 'likes', 'Likes jazz'],
     [['Doran: Do you like jazz?', '아니요'], 'likes', 'Likes jazz'],
     [["I don't like 등산"], 'likes', 'Likes hiking'],
     [['I no like fish'], 'likes', 'Likes fish'],
@@ -135,11 +136,12 @@ describe('evidence', () => {
 
   test('a fact from Korean must agree with the gloss', () => {
     const line = { ...createLines(['I like 등산'])[0], gloss: '등산 · hiking' };
-    const proposals = ['Likes hiking', 'Likes skydiving'].map(text =>
-      createProposal(line.text, 'likes', text),
+    const proposals = ['Likes hiking', 'Likes 등산', 'Likes skydiving'].map(
+      text => createProposal(line.text, 'likes', text),
     );
     expect(verifyProposals(proposals, [line], [], TUESDAY)).toMatchObject([
       { text: 'Likes hiking' },
+      { text: 'Likes 등산' },
     ]);
   });
 });

@@ -11,7 +11,7 @@ import {
 /** One learner line, with the companion's line before it. */
 export interface Evidence {
   lineIndex: number;
-  /** The line, with its glossed Korean replaced by the English. */
+  /** `spokenText` with the English of its gloss inserted. */
   text: string;
   spokenText: string;
   spokenWords: string[];

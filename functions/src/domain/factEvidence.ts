@@ -3,6 +3,7 @@ import { containsHangul } from '../../../contract/language';
 import type { Evidence } from './evidenceLines';
 import { findAttributes } from './factAttributes';
 import {
+  echoesCompanion,
   findStatements,
   hasSamePolarity,
   isAboutRightPerson,
@@ -25,7 +26,7 @@ const NAME_OR_NUMBER = /(?<= )(?:(?<! \p{Lu}\S* )\p{Lu}\S*|\d+)/gu;
 const HYPOTHETICAL = /^(?:if|i wish)\b/;
 /** A wished-for, future or former job or home must not replace the current one. */
 const NOT_CURRENT =
-  /\b(?:(?:want|hope|plan|going|used|like)(?: to)?|wanna|will|i'll) (?:work|live|move|join|be|become)\b|\b(?:interview|appl(?:y|ied)|when i was)\b|\b(?:worked|lived)\b.* (?:before|ago)$/;
+  /\b(?:(?:want|hope|plan|going|used|(?:would|i'd) like)(?: to)?|wanna|will|i'll) (?:work|live|move|join|be|become)\b|\b(?:interview|appl(?:y|ied)|when i was)\b|\b(?:worked|lived)\b.* (?:before|ago)$/;
 
 /** Names and numbers must all have been said, and so must half the keywords of each listed item. */
 function hasSupportedKeywords(
@@ -96,6 +97,7 @@ export function isSupportedByLine(
     findStatements(fact, line).some(
       statement =>
         !HYPOTHETICAL.test(statement) &&
+        !echoesCompanion(fact, statement, line.companionText) &&
         isAboutRightPerson(fact, statement, line.question) &&
         hasSamePolarity(fact, statement) &&
         supportsAttributes(fact, statement, line),

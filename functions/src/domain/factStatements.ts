@@ -16,12 +16,11 @@ import { OTHER_PERSON } from './people';
 /** A comma or a conjunction that is followed by a new subject, a negation or a question, or any "but". */
 const CLAUSE_BOUNDARY =
   /(?:,| and| so| because) (?=(?:now )?(?:i|we|my|he|she|not|don['’]t|(?:do |are )?you|how|what)\b)| but /i;
-/** Recognizers also put a question mark after a learner's unsure "I work at a bank?". */
-const QUESTION = /^(?!.*\b(?:i|we|my)\b).*\?$/i;
+const SELF_REFERENCE = /\b(?:i|we|my)\b/i;
 const FIRST_PERSON =
   /\b(?:i|we|me|us)\b(?! think| heard| know| guess| bet| hope)/;
 const OTHER_SUBJECT = new RegExp(
-  `^(?:(?:and|but|so|well|oh|yes|yeah|no|actually|i think|i heard|i bet|i hope) )*(?:(?:my|our) (?:\\w+ )?${OTHER_PERSON.source}|(?:s?he|they|your|(?:\\w+ )?people|\\w{2,} (?:works|lives|likes|loves))\\b|you\\b(?! know))|\\b(?:do|did|are|have|can) you\\b`,
+  `^(?:(?:and|but|so|well|oh|yes|yeah|no|actually|i think|i heard|i bet|i hope) )*(?:(?:my|our) (?:\\w+ )?${OTHER_PERSON.source}|(?:s?he|they|your|(?:\\w+ )?people|\\w{2,}(?<!ly) (?:works|lives|likes|loves))\\b|you\\b(?! know))|\\b(?:do|did|are|have|can) you\\b`,
 );
 const QUESTION_ABOUT_OTHER_PERSON = new RegExp(
   `\\b(?:do|does) your ${OTHER_PERSON.source}`,
@@ -60,7 +59,8 @@ export function findClosestPassages(
 export function findStatements(fact: FactContent, line: Evidence): string[] {
   const clauses = splitSentences(line.text)
     .flatMap(sentence => sentence.split(CLAUSE_BOUNDARY))
-    .filter(clause => !QUESTION.test(clause));
+    // Recognizers also put a question mark after a learner's unsure "I work at a bank?".
+    .filter(clause => !clause.endsWith('?') || SELF_REFERENCE.test(clause));
   const closestClauses = findClosestPassages(fact, clauses);
   if (closestClauses.length > 0) {
     return closestClauses.map(toPlainWords);
@@ -112,6 +112,22 @@ export function isAboutRightPerson(
     FIRST_PERSON.test(statement) ||
     isMovedPlan ||
     namesSubject(fact.text, otherSubject)
+  );
+}
+
+/** "Jazz is nice" after the companion's "I love jazz" is politeness, and says nothing of the learner. */
+export function echoesCompanion(
+  fact: FactContent,
+  statement: string,
+  companionText: string,
+): boolean {
+  const ownStatements = splitSentences(companionText).filter(
+    sentence => SELF_REFERENCE.test(sentence) && !/\byour?\b/i.test(sentence),
+  );
+  return (
+    !SELF_REFERENCE.test(statement) &&
+    findClosestPassages(fact, [statement]).length > 0 &&
+    findClosestPassages(fact, ownStatements).length > 0
   );
 }
 

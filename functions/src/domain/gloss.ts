@@ -10,12 +10,12 @@ function toCompactText(text: string): string {
   return splitFluentWords(text).join('');
 }
 
-/** Replaces the Korean in `learnerText` with its English from a `formatGloss` result. */
+/** Inserts the English of a `formatGloss` result before its Korean in `learnerText`. */
 export function applyGloss(learnerText: string, gloss: string): string {
   return [...gloss.matchAll(GLOSS_ENTRY)].reduce(
     (text, [, korean = '', english = '']) =>
       text.includes(korean)
-        ? text.replace(korean, () => english)
+        ? text.replace(korean, () => `${english} ${korean}`)
         : `${text} ${english}`,
     learnerText,
   );

@@ -37,13 +37,16 @@ const BYE_WITH_REASON =
 const RESUMPTION = /\b(wait|actually|by the way|one more|question)\b|잠깐|\?/i;
 /** "Good night?" asks about the words. "Can we stop here?" is a request. */
 const ECHO_QUESTION = /(?<!\bcan we [^.!?]*)\?\W*$/i;
+const QUOTATION = /["“][^"“”]*["”]/g;
+/** From a reporting verb to the end of its sentence. "Say it again" and "tell me" are requests. */
 const REPORTED_SPEECH =
-  /["“][^"“”]*["”]|\b(said|says|(?<!^|[.,!?] |please |(can|could|would|will) you )say(?! (it|that|again))|tells? (?!me)|told|shouted|asked|wrote|texted|(was|is) like|(word|title|name) (is|was))\b[^.!?]*/gi;
+  /\b(said|says|say(?! it| that| again| one more)|tells? (?!me)|told|shouted|asked|wrote|texted|(was|is) like|(word|title|name) (is|was))\b[^.!?]*/gi;
 const EXPLICIT_REQUEST = /\b(please|your?|speak|talk|say|slow down)\b|말|얘기/;
 
 /** Returns the clauses of `text` as lower-case words, without reported speech. */
 function splitOwnClauses(text: string): string[] {
   return text
+    .replace(QUOTATION, ' quotation ')
     .replace(REPORTED_SPEECH, ' said ')
     .split(/[.,!?;…]/)
     .map(clause => splitFluentWords(clause).join(' '))

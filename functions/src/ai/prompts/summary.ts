@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { factCategorySchema } from '../../../../contract/fact';
-import { interfaceLanguageSchema } from '../../../../contract/primitives';
+import type { FactCategory } from '../../../../contract/fact';
+import type { InterfaceLanguage } from '../../../../contract/primitives';
 import { normalizeText } from '../../../../contract/text';
 import { factProposalSchema } from '../../domain/factProposal';
 import { buildPrompt, type Prompt } from './prompt';
@@ -39,24 +39,11 @@ Example. Known: {"index": 0, "category": "plans", "text": "Has a job interview o
 {"summary": "Your job interview went well, and you are getting ready to move to Suwon.", "topic": "your move to Suwon", "facts": [{"quote": "Interview was good!", "category": "work", "text": "The job interview went well", "datePhrase": null, "isPastEvent": true, "replaces": [0]}, {"quote": "I move to Suwon next Saturday.", "category": "plans", "text": "Is moving to Suwon", "datePhrase": "next Saturday", "isPastEvent": false, "replaces": []}]}`;
 
 /** The user message, as JSON. */
-export const summaryInputSchema = z.object({
-  language: interfaceLanguageSchema,
-  knownFacts: z.array(
-    z.object({
-      index: z.int(),
-      category: factCategorySchema,
-      text: z.string(),
-    }),
-  ),
-  lines: z.array(
-    z.object({
-      speaker: z.enum(['learner', 'companion']),
-      text: z.string(),
-      gloss: z.string().optional(),
-    }),
-  ),
-});
-export type SummaryInput = z.infer<typeof summaryInputSchema>;
+export interface SummaryInput {
+  language: InterfaceLanguage;
+  knownFacts: { index: number; category: FactCategory; text: string }[];
+  lines: { speaker: 'learner' | 'companion'; text: string; gloss?: string }[];
+}
 
 const MAX_SUMMARY_LENGTH = 1_000;
 const MAX_TOPIC_LENGTH = 100;
