@@ -41,7 +41,7 @@ export const replyModeSchema = z.enum(['never', 'ifComplete', 'always']);
 export type ReplyMode = z.infer<typeof replyModeSchema>;
 
 export const voiceTurnRequestSchema = z.discriminatedUnion('kind', [
-  /** Starts a function instance during the countdown. Makes no AI call. */
+  /** Starts a function instance during the countdown. Makes no billed AI call. */
   z.strictObject({ kind: z.literal('warmup') }),
   /** The turn's whole text is `joinText(precedingText, transcript of audio)`. */
   z.strictObject({
