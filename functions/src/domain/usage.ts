@@ -22,12 +22,12 @@ export const DEFAULT_USAGE_LIMITS: UsageLimits = {
 };
 
 /**
- * A learner who speaks for 40 s of each minute pauses 20 times, and each pause resends up to 6 s of
- * audio. Five more calls carry text only. Each call carries a full context and 150 typical facts.
+ * A talkative minute. Each pause makes a call that resends the open utterance, a full context and
+ * 150 typical facts.
  */
 export const USAGE_PER_MINUTE: Usage = {
   callCount: 25,
-  audioSec: 20 * 6,
+  audioSec: 120,
   textLength: 25 * 20_000,
 };
 
