@@ -1,6 +1,6 @@
-import { useMemo, type FC, type PropsWithChildren } from 'react';
+import { useEffect, useMemo, type FC, type PropsWithChildren } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { StatusBar, useColorScheme } from 'react-native';
+import { Appearance, StatusBar, useColorScheme } from 'react-native';
 import { createI18n } from '../i18n/translations';
 import { useAppSelector } from '../redux/hooks';
 import { selectLanguage } from '../redux/selectors';
@@ -13,6 +13,13 @@ const PreferencesProvider: FC<PropsWithChildren> = ({ children }) => {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = appearance === 'system' ? systemScheme : appearance;
   const i18n = useMemo(() => createI18n(language), [language]);
+
+  // Restyles the native window, so that the keyboard and system prompts match.
+  useEffect(() => {
+    Appearance.setColorScheme(
+      appearance === 'system' ? 'unspecified' : appearance,
+    );
+  }, [appearance]);
 
   return (
     <I18nextProvider i18n={i18n}>

@@ -1,5 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useContext, useEffect, useState, type FC } from 'react';
+import { useEffect, useState, type FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Keyboard,
@@ -22,7 +22,6 @@ import SectionTitle from '../components/SectionTitle';
 import {
   CARD_PADDING,
   CARD_RADIUS,
-  ColorSchemeContext,
   FONT_FAMILIES,
   MAX_FONT_SCALE,
   usePalette,
@@ -39,7 +38,6 @@ const EditFactScreen: FC<StackScreenProps<'EditFact'>> = ({
   const { fact } = route.params;
   const { t } = useTranslation();
   const palette = usePalette();
-  const scheme = useContext(ColorSchemeContext);
   const dispatch = useAppDispatch();
   const [input, setInput] = useState(fact.text);
   const [isDiscardSheetOpen, setIsDiscardSheetOpen] = useState(false);
@@ -81,7 +79,6 @@ const EditFactScreen: FC<StackScreenProps<'EditFact'>> = ({
             onChangeText={setInput}
             returnKeyType="done"
             submitBehavior="blurAndSubmit"
-            keyboardAppearance={scheme}
             maxFontSizeMultiplier={MAX_FONT_SCALE}
             style={[
               styles.input,
