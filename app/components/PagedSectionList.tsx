@@ -108,7 +108,7 @@ const PagedSectionList = <Item extends { id: string }, Section>({
       tabIndex={0}
       keyExtractor={item => item.id}
       stickySectionHeadersEnabled={false}
-      initialNumToRender={20}
+      windowSize={5}
       contentContainerStyle={styles.content}
       ListHeaderComponent={header}
       ListEmptyComponent={
