@@ -19,7 +19,7 @@ const { connect } = AudioNode.prototype;
 AudioNode.prototype.connect = function (target) {
   if (target === this.context.destination) {
     audibleNodes.add(this);
-  } else if (audibleNodes.has(target)) {
+  } else if (audibleNodes.has(target) && target.gain.value > 0) {
     this.addEventListener('ended', () =>
       window.playedClips.push(filesByBuffer.get(this.buffer)),
     );
