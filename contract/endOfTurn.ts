@@ -31,7 +31,7 @@ type Ending = 'complete' | 'ambiguous' | 'incomplete' | 'waitRequest';
 
 const TIMEOUTS_MS: Record<Ending, Record<Level, number>> = {
   // Shorter than a reply takes to arrive, so it delays only an unusually fast one.
-  complete: { beginner: 550, intermediate: 550, advanced: 550 },
+  complete: { beginner: 500, intermediate: 500, advanced: 500 },
   ambiguous: { beginner: 2_600, intermediate: 1_800, advanced: 1_600 },
   incomplete: { beginner: 3_000, intermediate: 2_800, advanced: 2_600 },
   waitRequest: { beginner: 10_000, intermediate: 10_000, advanced: 10_000 },

@@ -107,16 +107,15 @@ export const CLOSING_PHRASES = [
   'as well',
   'very well',
   'went well',
-  'love to',
+  "i'd love to",
   'not really',
   'why not',
   'of course not',
   'like that',
   'i see',
-  'to do',
+  'what to do',
   'and you',
   'see you then',
-  'have to go',
 ];
 
 /** Set phrases that announce more speech. */

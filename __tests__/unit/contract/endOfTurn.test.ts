@@ -48,6 +48,8 @@ describe('a turn that trails off gets no speculative reply and 3 s for a beginne
     'I talked with',
     'My hobby is',
     'I want',
+    'I love to',
+    'Tomorrow I have to do',
     'I stayed late because my boss',
     'I called him, but it',
     'What do you think about the',
