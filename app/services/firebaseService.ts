@@ -2,6 +2,7 @@ import type { Auth } from 'firebase/auth';
 import type { Firestore } from 'firebase/firestore';
 import { turnEventSchema } from '../../contract/turn';
 import type { Services } from '../types/services';
+import { installAuthOutageGuard } from './authGuardService';
 import { createCallableClient } from './callableService';
 import { createFirestoreApi } from './firestoreService';
 import { createIdentity, getIdToken, restoreUid } from './identityService';
@@ -13,11 +14,13 @@ export interface FirebaseConnection {
   functionsUrl: string;
 }
 
+/** Must run in the same tick as `initializeAuth`, whose first request needs the outage guard. */
 export function createFirebaseServices({
   auth,
   firestore,
   functionsUrl,
 }: FirebaseConnection): Pick<Services, 'api' | 'identity'> {
+  installAuthOutageGuard();
   const callFunction = createCallableClient(functionsUrl, () =>
     getIdToken(auth),
   );
@@ -26,7 +29,7 @@ export function createFirebaseServices({
     identity: createIdentity(auth),
     api: {
       ...createFirestoreApi(firestore, () => restoreUid(auth)),
-      ensureUser: timezone => callFunction('ensureUser', { timezone }),
+      ensureUser: request => callFunction('ensureUser', request),
       startSession: request => callFunction('startSession', request),
       streamVoiceTurn: (request, onEvent, signal) =>
         callFunction('voiceTurn', request, {
