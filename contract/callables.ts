@@ -70,9 +70,12 @@ const saveSummaryResponseSchema = z.object({
 
 /** Every callable function, by its deployed name. */
 export const CALLABLES = {
-  /** Creates the user document if it is missing, and updates its time zone. */
+  /** Creates the user document if it is missing, and updates its time zone and language. */
   ensureUser: {
-    request: z.strictObject({ timezone: timeZoneSchema }),
+    request: z.strictObject({
+      timezone: timeZoneSchema,
+      language: interfaceLanguageSchema,
+    }),
     response: userSchema,
   },
   startSession: {

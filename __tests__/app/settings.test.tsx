@@ -152,3 +152,11 @@ test('language and appearance survive a relaunch', async () => {
     color: PALETTES.dark.text,
   });
 });
+
+test('a new language is sent to the server for nudges', async () => {
+  const { backend } = await openSettings();
+
+  await chooseOption('Language', '한국어');
+
+  expect(backend.user.nudgeLanguage).toBe('ko');
+});

@@ -8,8 +8,8 @@ import {
 
 const dependencies = createTestDependencies();
 
-function ensureUser(uid, timezone = 'Asia/Seoul') {
-  return callFunction(dependencies, uid, 'ensureUser', { timezone });
+function ensureUser(uid, timezone = 'Asia/Seoul', language = 'en') {
+  return callFunction(dependencies, uid, 'ensureUser', { timezone, language });
 }
 
 test('creates a beginner in Auto mode with notifications off', async () => {
@@ -59,6 +59,26 @@ test('a new time zone is stored and reschedules the nudge check', async () => {
   expect(await loadUser(dependencies.firestore, uid)).toMatchObject({
     timezone: 'Europe/London',
     nudgeCheckAt: dependencies.clock.getEpochMs(),
+  });
+});
+
+test('a new user gets nudges in the interface language', async () => {
+  const { uid } = await dependencies.auth.createUser({});
+
+  await ensureUser(uid, 'Asia/Seoul', 'en');
+
+  expect(await loadUser(dependencies.firestore, uid)).toMatchObject({
+    nudgeLanguage: 'en',
+  });
+});
+
+test('a new interface language is stored for nudges', async () => {
+  const uid = await createLearner(dependencies, { nudgeLanguage: 'en' });
+
+  await ensureUser(uid, 'Asia/Seoul', 'ko');
+
+  expect(await loadUser(dependencies.firestore, uid)).toMatchObject({
+    nudgeLanguage: 'ko',
   });
 });
 

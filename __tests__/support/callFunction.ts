@@ -28,7 +28,7 @@ export function callFunction(
 export function createValidRequests(text = 'I like hiking.') {
   const { liveSessionId: sessionId, factId } = SAMPLE;
   return {
-    ensureUser: { timezone: 'Asia/Seoul' },
+    ensureUser: { timezone: 'Asia/Seoul', language: 'en' },
     startSession: {
       sessionId: randomUUID(),
       timezone: 'Asia/Seoul',

@@ -13,6 +13,7 @@ import type { KeyValueStorage } from '../types/services';
 
 export const PREFERENCES_KEY = 'preferences';
 export const DELETION_KEY = 'deletion';
+const UID_KEY = 'uid';
 
 /** `pending` resumes at launch. `completed` defers the next identity until Start. */
 const deletionStatusSchema = z.enum(['pending', 'completed']);
@@ -39,6 +40,8 @@ function createListSchema<Item>(
 export interface DeviceCache {
   preferences: Preferences | null;
   deletion: DeletionStatus | null;
+  /** The owner of the learner cache. Firebase Auth reports its uid only after a network request. */
+  uid: string | null;
 }
 
 export interface LearnerCache {
@@ -51,11 +54,12 @@ export async function readDeviceCache(
   storage: KeyValueStorage,
 ): Promise<DeviceCache> {
   const store = createLocalStore(storage, DEVICE_OWNER);
-  const [preferences, deletion] = await Promise.all([
+  const [preferences, deletion, uid] = await Promise.all([
     store.readValue(PREFERENCES_KEY, preferencesSchema),
     store.readValue(DELETION_KEY, deletionStatusSchema),
+    store.readValue(UID_KEY, z.string()),
   ]);
-  return { preferences, deletion };
+  return { preferences, deletion, uid };
 }
 
 export async function readLearnerCache(
@@ -79,6 +83,13 @@ export async function writeDeletionStatus(
   await (status
     ? store.writeValue(DELETION_KEY, status)
     : store.removeValue(DELETION_KEY));
+}
+
+export async function writeUid(
+  storage: KeyValueStorage,
+  uid: string,
+): Promise<void> {
+  await createLocalStore(storage, DEVICE_OWNER).writeValue(UID_KEY, uid);
 }
 
 export function clearLearnerData(storage: KeyValueStorage): Promise<void> {

@@ -93,7 +93,7 @@ export function selectNudgeTopic(state: RootState): Topic | null {
 }
 
 /** Saved and unsaved sessions, newest first. */
-export const selectHistoryEntries = createSelector(
+const selectHistoryEntries = createSelector(
   [(state: RootState) => state.history.items, selectUnsavedEntries],
   (sessions, unsavedEntries) => {
     const entryById = new Map<string, HistoryEntry>(

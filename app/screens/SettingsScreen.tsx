@@ -14,6 +14,7 @@ import type { StackScreenProps } from '../navigation/types';
 import { useAppDispatch, useAppSelector } from '../redux/hooks';
 import { selectUser } from '../redux/selectors';
 import { preferencesChanged } from '../redux/slices/preferencesSlice';
+import { setLanguage } from '../redux/thunks/settingsThunks';
 import {
   APPEARANCE_PREFERENCES,
   LANGUAGE_PREFERENCES,
@@ -57,7 +58,7 @@ const SettingsScreen: FC<StackScreenProps<'Settings'>> = ({ navigation }) => {
             options={LANGUAGE_PREFERENCES}
             selectedOption={preferences.language}
             getOptionLabel={option => t(`settings.languages.${option}`)}
-            onSelect={language => dispatch(preferencesChanged({ language }))}
+            onSelect={language => dispatch(setLanguage(language))}
           />
           <ChoiceRow
             icon="moon"

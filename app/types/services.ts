@@ -1,4 +1,5 @@
 /** Everything that an entry point hands to the app. */
+import type { RequestOf } from '../../contract/callables';
 import type { MemoryFact } from '../../contract/fact';
 import type { Topic } from '../../contract/nudge';
 import type { Session } from '../../contract/session';
@@ -23,7 +24,7 @@ export interface KeyValueStorage {
 }
 
 export interface Identity {
-  /** Waits for the persisted auth state and resolves with its uid, or null. */
+  /** Resolves with the persisted uid, or null. Can take a minute on a stalled network. */
   restoreUid(): Promise<string | null>;
   /** Resolves with the persisted uid, or creates one anonymous account for all concurrent callers. */
   signIn(): Promise<string>;
@@ -32,8 +33,8 @@ export interface Identity {
 
 /** Reads and writes the signed-in learner's data. Each method rejects with an `ApiError`. */
 export interface LearnerApi {
-  /** Creates the user document if it is missing, and updates its time zone. */
-  ensureUser(timezone: string): Promise<User>;
+  /** Creates the user document if it is missing, and updates its time zone and language. */
+  ensureUser(request: RequestOf<'ensureUser'>): Promise<User>;
   fetchUser(): Promise<User>;
   updateSettings(settings: Partial<UserSettings>): Promise<void>;
   /** Newest first. `after` is the last fact of the previous page. */

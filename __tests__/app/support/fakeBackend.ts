@@ -54,9 +54,9 @@ export function createFakeBackend(
 
   const handlers = {
     signIn: () => (backend.signedInUid ??= `uid-${++backend.identityCount}`),
-    ensureUser: timezone => {
+    ensureUser: ({ timezone, language }) => {
       backend.user ??= buildUser({ id: backend.signedInUid });
-      return Object.assign(backend.user, { timezone });
+      return Object.assign(backend.user, { timezone, nudgeLanguage: language });
     },
     fetchUser: () => backend.user,
     updateSettings: settings => Object.assign(backend.user, settings),

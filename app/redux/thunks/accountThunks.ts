@@ -3,8 +3,13 @@ import type { User } from '../../../contract/user';
 import { createSessionOutbox } from '../../engine/sessionOutbox';
 import { createLocalStore } from '../../services/localStoreService';
 import { learnerLoaded, sessionSaved } from '../actions';
-import { readLearnerCache, writeDeletionStatus } from '../cache';
-import { selectSessionScreen } from '../selectors';
+import {
+  clearLearnerData,
+  readLearnerCache,
+  writeDeletionStatus,
+  writeUid,
+} from '../cache';
+import { selectLanguage, selectSessionScreen } from '../selectors';
 import {
   connectionFailed,
   deletionChanged,
@@ -74,6 +79,17 @@ export function refreshUser(): AsyncAppThunk {
   };
 }
 
+function switchLearner(uid: string): AsyncAppThunk {
+  return async (dispatch, getState, { services: { storage } }) => {
+    if (getState().account.uid) {
+      // The previous auth record is gone, and an anonymous learner cannot sign in again.
+      await clearLearnerData(storage);
+    }
+    await writeUid(storage, uid);
+    await dispatch(loadLearner(uid));
+  };
+}
+
 function signInAndEnsureUser(): AsyncAppThunk {
   return async (dispatch, getState, { services }) => {
     try {
@@ -83,9 +99,12 @@ function signInAndEnsureUser(): AsyncAppThunk {
       }
       const uid = await services.identity.signIn();
       if (uid !== getState().account.uid) {
-        await dispatch(loadLearner(uid));
+        await dispatch(switchLearner(uid));
       }
-      const user = await services.api.ensureUser(services.locale.getTimeZone());
+      const user = await services.api.ensureUser({
+        timezone: services.locale.getTimeZone(),
+        language: selectLanguage(getState()),
+      });
       await dispatch(receiveUser(user));
     } catch (error) {
       dispatch(connectionFailed());

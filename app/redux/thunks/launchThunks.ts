@@ -2,7 +2,7 @@ import { AccessibilityInfo, AppState } from 'react-native';
 import type { CancelTimer } from '../../engine/ports';
 import { toLocalDateTime } from '../../utils/localTime';
 import { deviceCacheLoaded } from '../actions';
-import { clearLearnerData, readDeviceCache } from '../cache';
+import { readDeviceCache } from '../cache';
 import { deviceChanged, type DayPeriod } from '../slices/deviceSlice';
 import type { AppThunk, AsyncAppThunk } from '../types';
 import { loadLearner, syncAccount } from './accountThunks';
@@ -98,24 +98,15 @@ function watchDevice(): AppThunk {
   };
 }
 
-function restoreLearner(): AsyncAppThunk {
-  return async (dispatch, getState, { services }) => {
-    const uid = await services.identity.restoreUid();
-    if (!uid) {
-      // An anonymous learner cannot sign in again, so nothing could read or delete their data.
-      await clearLearnerData(services.storage);
-    } else if (!getState().account.deletion) {
-      await dispatch(loadLearner(uid));
-    }
-  };
-}
-
+/** The first screen waits for storage only, never for the network. */
 export function launchApp(): AsyncAppThunk {
   return async (dispatch, _getState, { services }) => {
     dispatch(watchDevice());
-    dispatch(deviceCacheLoaded(await readDeviceCache(services.storage)));
-    // After a failure, `connectAccount` signs in or shows Retry.
-    await dispatch(restoreLearner()).catch(() => undefined);
+    const cache = await readDeviceCache(services.storage);
+    dispatch(deviceCacheLoaded(cache));
+    if (cache.uid && !cache.deletion) {
+      await dispatch(loadLearner(cache.uid));
+    }
     dispatch(deviceChanged({ isLaunched: true }));
     await dispatch(resumeApp());
     await dispatch(refreshPushToken());

@@ -1,7 +1,10 @@
 import type { UserSettings } from '../../../contract/user';
+import type { Preferences } from '../../types/preferences';
 import { selectUser } from '../selectors';
 import { settingsChanged } from '../slices/accountSlice';
+import { preferencesChanged } from '../slices/preferencesSlice';
 import type { AsyncAppThunk } from '../types';
+import { syncAccount } from './accountThunks';
 import { assertOnline } from './apiGuards';
 
 /** Shows `changes` at once, and restores the previous values if the server refuses them. */
@@ -20,6 +23,16 @@ export function updateSettings(changes: Partial<UserSettings>): AsyncAppThunk {
       dispatch(settingsChanged(Object.fromEntries(previousEntries)));
       throw error;
     }
+  };
+}
+
+/** Also tells the server, which writes nudges in the interface language. */
+export function setLanguage(language: Preferences['language']): AsyncAppThunk {
+  return async (dispatch, _getState, { pendingConnection }) => {
+    dispatch(preferencesChanged({ language }));
+    // A request in flight carries the previous language.
+    await pendingConnection;
+    await dispatch(syncAccount());
   };
 }
 

@@ -7,10 +7,10 @@ import { upsertUser } from '../store/userStore';
 export async function handleEnsureUser(
   dependencies: ServerDependencies,
   uid: string,
-  { timezone }: RequestOf<'ensureUser'>,
+  request: RequestOf<'ensureUser'>,
 ): Promise<ResponseOf<'ensureUser'>> {
-  if (!isValidTimeZone(timezone)) {
+  if (!isValidTimeZone(request.timezone)) {
     throw new ApiError('invalidRequest', 'timezone is not an IANA time zone.');
   }
-  return upsertUser(dependencies, uid, timezone);
+  return upsertUser(dependencies, uid, request);
 }

@@ -6,6 +6,7 @@ import {
   type Transaction,
 } from 'firebase-admin/firestore';
 import { z } from 'zod';
+import type { RequestOf } from '../../../contract/callables';
 import { ApiError } from '../../../contract/errors';
 import { DAILY_GOAL_SEC } from '../../../contract/limits';
 import {
@@ -27,7 +28,7 @@ export const storedUserSchema = userSchema.extend({
   nudgeCheckAt: dateTimeSchema.nullable().default(null),
   /** Consecutive nudges that were sent and not opened. */
   unopenedNudgeCount: z.int().default(0),
-  /** The interface language of the latest session. */
+  /** The interface language that the app last reported. */
   nudgeLanguage: interfaceLanguageSchema.default('ko'),
 });
 export type StoredUser = z.infer<typeof storedUserSchema>;
@@ -100,11 +101,11 @@ export async function loadUser(
   return storedUserSchema.parse(snapshot.data());
 }
 
-/** Creates the user document if it is missing, and updates its time zone. */
+/** Creates the user document if it is missing, and updates its time zone and language. */
 export function upsertUser(
   { firestore, auth, clock }: ServerDependencies,
   uid: string,
-  timezone: string,
+  { timezone, language }: RequestOf<'ensureUser'>,
 ): Promise<StoredUser> {
   const userRef = getUserRef(firestore, uid);
   return firestore.runTransaction(async transaction => {
@@ -115,7 +116,10 @@ export function upsertUser(
       if (notFound.length > 0) {
         throw createAccountDeletedError();
       }
-      const document = buildUserDocument(uid, timezone, clock.getEpochMs());
+      const document = {
+        ...buildUserDocument(uid, timezone, clock.getEpochMs()),
+        nudgeLanguage: language,
+      };
       transaction.create(userRef, document);
       return storedUserSchema.parse(document);
     }
@@ -125,6 +129,13 @@ export function upsertUser(
       const nudgeCheckAt = Timestamp.fromMillis(clock.getEpochMs());
       transaction.update(userRef, { timezone, nudgeCheckAt });
     }
-    return storedUserSchema.parse({ ...snapshot.data(), timezone });
+    if (snapshot.get('nudgeLanguage') !== language) {
+      transaction.update(userRef, { nudgeLanguage: language });
+    }
+    return storedUserSchema.parse({
+      ...snapshot.data(),
+      timezone,
+      nudgeLanguage: language,
+    });
   });
 }
