@@ -34,9 +34,14 @@ function expectProgress(minutes, streakDays) {
   expect(screen.getByTestId('streak-days')).toHaveTextContent(`${streakDays}`);
 }
 
+/** With 31 s more, Home shows 0, 1 or 2 minutes if the session is counted 0, 1 or 2 times. */
+function launchWith59Seconds() {
+  return launchApp({ user: buildUser({ secondsByDate: { [TODAY]: 59 } }) });
+}
+
 describe('minutes and streak', () => {
   test('include a saved session', async () => {
-    await launchApp({ user: buildUser({ secondsByDate: { [TODAY]: 58 } }) });
+    await launchWith59Seconds();
 
     await runSession(3);
     await pressControl('Done');
@@ -77,9 +82,9 @@ describe('minutes and streak', () => {
   test.each(['saveSummary', 'summary'])(
     'count an unsaved session once when %s keeps failing',
     async step => {
-      const { backend } = await launchApp();
+      const { backend } = await launchWith59Seconds();
       backend.failures[step] = 'aiUnavailable';
-      await runSession(61);
+      await runSession(31);
       await pressControl('Done');
       expectProgress(1, 1);
 
@@ -90,9 +95,9 @@ describe('minutes and streak', () => {
   );
 
   test('count the session of a killed app once, after the next launch', async () => {
-    await launchApp();
+    await launchWith59Seconds();
     await pressControl('Start');
-    await advanceTime(75_000);
+    await advanceTime(45_000);
 
     const { backend } = await relaunchApp();
     await advanceTime(SAVE_MS);

@@ -95,6 +95,7 @@ describe('Session', () => {
   });
 
   test('nothing renders or animates in the background, and the screen catches up on return', async () => {
+    AccessibilityInfo.isReduceMotionEnabled.mockResolvedValueOnce(false);
     const onRender = jest.fn();
     const createAnimation = jest.spyOn(Animated, 'timing');
     await renderApp(createFakePhone(), {

@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PAGE_MARGIN, usePalette } from '../context/theme';
 import { useIsMotionEnabled } from '../hooks/useIsMotionEnabled';
 import AppText from './AppText';
+import DoubleTapGuard from './DoubleTapGuard';
 import type { IconName } from './Icon';
 import IconTile from './IconTile';
 
@@ -74,7 +75,7 @@ const Sheet: FC<PropsWithChildren<SheetProps>> = ({
               </AppText>
             )}
           </View>
-          {children}
+          <DoubleTapGuard style={styles.controls}>{children}</DoubleTapGuard>
         </ScrollView>
       </ActionSheet>
     </View>
@@ -87,6 +88,7 @@ const styles = StyleSheet.create({
   container: { borderTopLeftRadius: 26, borderTopRightRadius: 26 },
   indicator: { width: 40, height: 5, marginTop: 12 },
   content: { gap: 8, padding: PAGE_MARGIN, paddingTop: 14 },
+  controls: { gap: 8 },
   intro: { alignItems: 'center', gap: 12, marginBottom: 10 },
 });
 

@@ -30,7 +30,7 @@ const lightPalette = {
   dangerTint: '#FDF0F0',
 };
 
-export type Palette = typeof lightPalette;
+type Palette = typeof lightPalette;
 export type ColorName = keyof Palette;
 
 const darkPalette: Palette = {

@@ -143,13 +143,11 @@ const styles = StyleSheet.create({
   },
   feedback: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
     columnGap: 12,
     paddingHorizontal: 4,
     paddingTop: 8,
   },
-  messages: { flexShrink: 1 },
+  messages: { flex: 1 },
 });
 
 export default EditFactScreen;

@@ -1,9 +1,10 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useState, type FC } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Button from '../components/Button';
 import ConfirmSheet from '../components/ConfirmSheet';
+import DoubleTapGuard from '../components/DoubleTapGuard';
 import Screen from '../components/Screen';
 import ScreenFooter from '../components/ScreenFooter';
 import RoundControl from '../components/session/RoundControl';
@@ -49,7 +50,7 @@ const SessionScreen: FC = () => {
             onPress={() => dispatch(resumeSession())}
           />
         )}
-        <View style={styles.controls}>
+        <DoubleTapGuard style={styles.controls}>
           <RoundControl
             icon={muted ? 'mic-off' : 'mic-outline'}
             label={t(muted ? 'session.unmute' : 'session.mute')}
@@ -71,7 +72,7 @@ const SessionScreen: FC = () => {
             isChecked={hasSubtitles}
             onPress={() => setHasSubtitles(!hasSubtitles)}
           />
-        </View>
+        </DoubleTapGuard>
       </ScreenFooter>
       <ConfirmSheet
         isOpen={isEndSheetOpen}

@@ -6,6 +6,7 @@ import AppText from '../components/AppText';
 import Button from '../components/Button';
 import Card from '../components/Card';
 import CorrectionSection from '../components/CorrectionSection';
+import DoubleTapGuard from '../components/DoubleTapGuard';
 import IconRow from '../components/IconRow';
 import { CATEGORY_ICONS } from '../components/memory/categoryIcons';
 import Orb from '../components/Orb';
@@ -78,7 +79,6 @@ const SummaryScreen: FC<StackScreenProps<'Summary'>> = ({ navigation }) => {
           </AppText>
           {outcome !== 'notStarted' && (
             <AppText
-              testID="summary-duration"
               variant="detail"
               weight="semiBold"
               color="accent"
@@ -115,7 +115,9 @@ const SummaryScreen: FC<StackScreenProps<'Summary'>> = ({ navigation }) => {
         )}
       </ScrollArea>
       <ScreenFooter>
-        <Button label={t('summary.done')} onPress={returnHome} />
+        <DoubleTapGuard>
+          <Button label={t('summary.done')} onPress={returnHome} />
+        </DoubleTapGuard>
       </ScreenFooter>
     </Screen>
   );

@@ -1,8 +1,9 @@
 /** Renders the whole app, with the real engine, over a fake phone. */
 import 'react-native-gesture-handler/jestSetup';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { AppState, Modal } from 'react-native';
+import { AccessibilityInfo, AppState, Modal } from 'react-native';
 import App from '../../../App';
+import { DOUBLE_TAP_TIMEOUT_MS } from '../../../app/components/DoubleTapGuard';
 import { createFakePhone } from './fakePhone';
 
 jest.mock(
@@ -19,6 +20,8 @@ const SHEET_ANIMATION_MS = 200;
 let phone;
 
 beforeEach(() => {
+  // Otherwise each audio frame starts an animation, and thousands of fake timers slow a test.
+  AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(true);
   jest.useFakeTimers({
     doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'],
   });
@@ -36,11 +39,17 @@ function layOutOpenSheets() {
   }
 }
 
-/** Advances the phone's clock, then lets sheets and animations settle. */
-export async function advanceTime(durationMs = 0) {
+/** Advances the phone's clock, then lets open sheets render their content. */
+export async function advancePhoneTime(durationMs) {
   await act(() => phone.advanceTime(durationMs));
   layOutOpenSheets();
   await act(() => jest.advanceTimersByTimeAsync(SHEET_ANIMATION_MS));
+}
+
+/** `advancePhoneTime`, then waits until new controls accept touches. */
+export async function advanceTime(durationMs = 0) {
+  await advancePhoneTime(durationMs);
+  await act(() => jest.advanceTimersByTimeAsync(DOUBLE_TAP_TIMEOUT_MS));
 }
 
 export async function renderApp(fakePhone, renderOptions) {
