@@ -43,6 +43,8 @@ function definePhoneProject(platform) {
 
 module.exports = {
   testTimeout: 60_000,
+  // A browser test file runs several Chromium instances in real time.
+  maxWorkers: 2,
   projects: [
     defineProject('unit', nodeProject),
     defineProject('app', reactNativeProject),
