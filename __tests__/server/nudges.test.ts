@@ -58,19 +58,13 @@ async function runJobDaily(dayCount) {
 }
 
 async function startSession(
-  request = {},
+  request = { nudgeTopic: null },
   startedAtMs = dependencies.clock.getEpochMs(),
 ) {
   const { firestore } = dependencies;
   await firestore.runTransaction(async transaction => {
     const user = await loadUser(firestore, uid, transaction);
-    recordSessionStart(
-      firestore,
-      transaction,
-      user,
-      { nudgeTopic: null, language: 'ko', ...request },
-      startedAtMs,
-    );
+    recordSessionStart(firestore, transaction, user, request, startedAtMs);
   });
 }
 
@@ -161,10 +155,10 @@ test('takes the follow-up fact as the topic, and keeps its text off the lock scr
   expect(JSON.stringify(sendNudge.mock.calls)).not.toContain('hospital');
 });
 
-test('writes in the language of the latest session', async () => {
-  await startSession({ language: 'en' });
+test("writes in the learner's interface language", async () => {
+  await getUserRef(dependencies.firestore, uid).update({ nudgeLanguage: 'en' });
 
-  await runJobDaily(2);
+  await sendNudges(dependencies);
 
   expect(sendNudge.mock.calls).toMatchObject([[{ title: 'Doran' }]]);
 });

@@ -101,10 +101,7 @@ export function recordSessionStart(
   firestore: Firestore,
   transaction: Transaction,
   user: StoredUser,
-  {
-    nudgeTopic,
-    language,
-  }: Pick<RequestOf<'startSession'>, 'nudgeTopic' | 'language'>,
+  { nudgeTopic }: Pick<RequestOf<'startSession'>, 'nudgeTopic'>,
   nowMs: number,
 ): void {
   const isNudgeOpened = nudgeTopic !== null;
@@ -112,7 +109,6 @@ export function recordSessionStart(
     lastSessionStartedAt: Timestamp.fromMillis(nowMs),
     // A session start can change the time zone.
     nudgeCheckAt: user.notifyEnabled ? Timestamp.fromMillis(nowMs) : null,
-    nudgeLanguage: language,
     pendingNudge: null,
     unopenedNudgeCount: isNudgeOpened ? 0 : user.unopenedNudgeCount,
   });
