@@ -17,6 +17,9 @@ const OPENER_END_MS = 5_500;
 export const SAVE_MS = 1_500;
 const SHEET_ANIMATION_MS = 200;
 
+// React's development build captures a stack trace for each element, and Jest's limit is 100.
+Error.stackTraceLimit = 10;
+
 let phone;
 
 beforeEach(() => {
