@@ -3,6 +3,7 @@ import { getReactNativePersistence } from 'firebase/auth';
 import { AppRegistry } from 'react-native';
 import App from './App';
 import { name as appName } from './app.json';
+import { createAuthStorage } from './app/services/authGuardService';
 import { connectToFirebase } from './app/services/firebaseConnectionService';
 import { createFirebaseServices } from './app/services/firebaseService';
 import { createPhoneServices } from './app/services/phoneService';
@@ -11,7 +12,7 @@ import firebaseSettings from './firebase.app.json';
 const phoneServices = createPhoneServices();
 const connection = connectToFirebase(
   firebaseSettings,
-  getReactNativePersistence(phoneServices.storage),
+  getReactNativePersistence(createAuthStorage(phoneServices.storage)),
 );
 const services = { ...phoneServices, ...createFirebaseServices(connection) };
 

@@ -4,6 +4,7 @@ import type { FC } from 'react';
 import { Alert, AppRegistry, NativeModules } from 'react-native';
 import App from '../../App';
 import { name as appName } from '../../app.json';
+import { createAuthStorage } from '../../app/services/authGuardService';
 import { createFirebaseServices } from '../../app/services/firebaseService';
 import { createPhoneServices } from '../../app/services/phoneService';
 import type { Services } from '../../app/types/services';
@@ -30,7 +31,10 @@ const { clock, connectivity, storage } = phoneServices;
 const services: Services = {
   ...phoneServices,
   ...createFirebaseServices(
-    connectToEmulators(address, getReactNativePersistence(storage)),
+    connectToEmulators(
+      address,
+      getReactNativePersistence(createAuthStorage(storage)),
+    ),
   ),
   pushGateway: createLocalPushGateway({
     pushUrl: getServiceUrl(address, 'push'),
