@@ -21,7 +21,7 @@ const IN_THE_EVENING = { timezoneId: getEveningTimeZone() };
 function getNotifications(page) {
   return page
     .getByRole('log', { name: 'Notifications' })
-    .getByRole('button', { name: /^(Doran|도란)/ });
+    .getByRole('button', { name: /^Doran/ });
 }
 
 async function enableNotifications(page) {

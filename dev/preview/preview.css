@@ -1,3 +1,9 @@
+/* Hangul in a notification or a typed turn needs this on a machine with no Korean font. */
+@font-face {
+  font-family: Pretendard;
+  src: url('../../app/assets/fonts/Pretendard-Regular.otf');
+}
+
 :root {
   color-scheme: light dark;
   --page: light-dark(#e9e9f0, #101020);
@@ -19,7 +25,7 @@ body {
   margin: 0;
   background: var(--page);
   color: var(--text);
-  font-family: system-ui, sans-serif;
+  font-family: Pretendard, sans-serif;
   /* Breaks Korean between words, as the app asks a phone to. */
   word-break: keep-all;
 }
@@ -81,9 +87,8 @@ body {
     border: 0;
     background: none;
     color: inherit;
-    font:
-      14px system-ui,
-      sans-serif;
+    font-family: inherit;
+    font-size: 14px;
     text-align: left;
     cursor: pointer;
   }
@@ -141,7 +146,8 @@ body {
   }
 
   form input {
-    flex: 1;
+    flex: 1 1 200px;
+    min-width: 0;
     background: none;
   }
 
