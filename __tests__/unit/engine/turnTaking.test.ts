@@ -190,3 +190,10 @@ describe('a long turn', () => {
       .forEach(request => voiceTurnRequestSchema.parse(request));
   });
 });
+
+test('a learner who went on after a long pause gets a longer timeout', async () => {
+  await speakWithPauses(['I like coffee'], 600);
+  await speakWithPauses(['I like green tea'], 900);
+
+  expect(harness.server.answeredTexts).toEqual(['I like coffee']);
+});

@@ -15,6 +15,8 @@ import type { TurnCall } from './turnCall';
 import type { TurnClient } from './turnClient';
 import {
   DEFAULT_END_OF_TURN_TIMEOUT_MS,
+  LONG_PAUSE_MS,
+  LONG_PAUSE_TIMEOUT_MS,
   MAX_DISCARDED_REPLY_COUNT,
   REPLY_LEAD_TIME_MS,
 } from './turnConfig';
@@ -52,6 +54,7 @@ export class LearnerTurn {
   private readonly calls: TurnCall[] = [];
   private isReplyRequested = false;
   private discardedReplyCount = 0;
+  private hasLongPause = false;
   /** Null while the learner is speaking. */
   private speechEndMs: number | null = null;
   private cancelTimer?: CancelTimer;
@@ -78,20 +81,19 @@ export class LearnerTurn {
     if (this.speechEndMs === null) {
       return null;
     }
-    const text = this.isFullyTranscribed() ? this.getText() : '';
-    const timeoutMs = text
-      ? getEndOfTurnTimeoutMs(text, this.options.level)
-      : DEFAULT_END_OF_TURN_TIMEOUT_MS;
-    return this.options.clock.getMonotonicMs() - this.speechEndMs - timeoutMs;
+    const silenceMs = this.options.clock.getMonotonicMs() - this.speechEndMs;
+    return silenceMs - this.getTimeoutMs();
   }
 
   handleSpeechEvent(event: SpeechEvent): void {
+    const nowMs = this.options.clock.getMonotonicMs();
     this.cancelTimer?.();
+    this.hasLongPause ||= nowMs - (this.speechEndMs ?? nowMs) >= LONG_PAUSE_MS;
     this.speechEndMs = null;
     if (event.type === 'speechContinued') {
       this.sendCall(this.utterance.appendSegment(event.samples), 'never');
     } else if (event.type === 'speechPaused') {
-      this.speechEndMs = this.options.clock.getMonotonicMs() - event.silenceMs;
+      this.speechEndMs = nowMs - event.silenceMs;
       this.sendCall(this.utterance.appendSegment(event.samples), 'ifComplete');
     }
   }
@@ -140,6 +142,17 @@ export class LearnerTurn {
       this.calls.pop();
       this.closeTurn({ type: 'answered', call, line: this.line });
     }
+  }
+
+  private getTimeoutMs(): number {
+    const text = this.isFullyTranscribed() ? this.getText() : '';
+    if (!text) {
+      return DEFAULT_END_OF_TURN_TIMEOUT_MS;
+    }
+    const timeoutMs = getEndOfTurnTimeoutMs(text, this.options.level);
+    return this.hasLongPause && !this.canSpeculate()
+      ? Math.max(timeoutMs, LONG_PAUSE_TIMEOUT_MS)
+      : timeoutMs;
   }
 
   private canSpeculate(): boolean {

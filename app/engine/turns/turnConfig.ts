@@ -10,6 +10,10 @@ export const MIN_COMMITTED_AUDIO_MS = 2_000;
 
 /** A discarded reply is still billed, so a turn stops speculating after this many. */
 export const MAX_DISCARDED_REPLY_COUNT = 1;
+/** After that, a learner who has paused this long inside the turn is likely to do so again. */
+export const LONG_PAUSE_MS = 500;
+/** The shortest end-of-turn timeout for such a learner. */
+export const LONG_PAUSE_TIMEOUT_MS = 1_000;
 /** A text-only call starts this long before its reply is due: about one chat and speech delay. */
 export const REPLY_LEAD_TIME_MS = 500;
 /** The end-of-turn timeout of a turn whose text is unknown or empty. */
