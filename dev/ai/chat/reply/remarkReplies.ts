@@ -112,20 +112,33 @@ const STORY_RULES: ReplyRule[] = [
   [/./, [], ['What happened next?', 'What did you do after that?']],
 ];
 
-/** A remark of any other form may hold a mistake that no rule knows, so it is not said back. */
-const WELL_FORMED_TEMPLATES = [
+const FIRST_PERSON_PREDICATES = [
   '(#Verb && !go && !went) (a|an|the|my) #Adjective? #Noun+',
   '(go|went|walked|drove) to (a|the|my) #Adjective? #Noun+',
   '(go|went) to #ProperNoun+',
   '(go|went) #Gerund',
   '(eat|ate|drink|drank|cook|cooked|play|played|study|studied) #Noun',
-].flatMap(predicate =>
-  [
-    '',
-    ' with my #Noun',
-    ' (for|after|before) (breakfast|lunch|dinner|work)',
-  ].map(adjunct => `^(i|we) #Adverb? ${predicate}${adjunct}$`),
-);
+  '(listen|listened) to (music|#Plural)',
+  '(read|watch|watched|make|made|collect|grow) #Plural',
+  'have never? been to #ProperNoun+',
+];
+const THIRD_PERSON_PREDICATES = [
+  'is #Gerund (a|an|the) #Adjective? #Noun+',
+  '(is|was|has|had) (a|an) #Adjective? #Noun+',
+  '(lives|works|studies) in #ProperNoun+',
+  '(takes|took) (about|almost)? #Value (hours|minutes|days)',
+];
+const ADJUNCTS = [
+  '',
+  ' (with|on|in|at) (the|my) #Noun',
+  ' (for|after|before) (breakfast|lunch|dinner|work)',
+];
+
+/** A remark of any other form may hold a mistake that no rule knows, so it is not said back. */
+const WELL_FORMED_TEMPLATES = [
+  ...FIRST_PERSON_PREDICATES.map(predicate => `(i|we) #Adverb? ${predicate}`),
+  ...THIRD_PERSON_PREDICATES.map(predicate => `my #Singular ${predicate}`),
+].flatMap(clause => ADJUNCTS.map(adjunct => `^${clause}${adjunct}$`));
 
 /** `echoes` say `text` back. It is empty when that is not safe. */
 export function replyToRemark(text: string, echoes: string[]): ReplyCandidates {
