@@ -40,6 +40,16 @@ describe('settings', () => {
     expect(() => createClientWithChat({ baseUrl })).not.toThrow();
   });
 
+  test('a trailing slash in baseUrl does not change the path', async () => {
+    const responder = jest.fn(respondWithText('Hi.'));
+    harness.server.setResponders({ reply: responder });
+    const baseUrl = `${harness.server.settings.chat.baseUrl}/`;
+    await collectItems(createClientWithChat({ baseUrl }).streamChat(prompt));
+
+    const [response] = responder.mock.calls[0];
+    expect(response.req.url).toBe('/v1/chat/completions');
+  });
+
   test('each endpoint receives its own model and key', async () => {
     const ai = harness.createClient();
     await ai.transcribeSpeech(createTone(160));
@@ -134,6 +144,26 @@ describe('chat', () => {
       ).toEqual(['You went?']);
     },
   );
+
+  test('decodes a character that is split between two chunks', async () => {
+    const event = Buffer.from(
+      'data: {"choices":[{"delta":{"content":"회식"},"finish_reason":"stop"}]}\n\n',
+    );
+    const splitIndex = event.indexOf('회') + 1;
+    let endResponse;
+    harness.server.setResponders({
+      reply: response => {
+        writeChatChunk(response, { content: 'A ' });
+        response.write(event.subarray(0, splitIndex));
+        endResponse = () => response.end(event.subarray(splitIndex));
+      },
+    });
+    const stream = harness.createClient().streamChat(prompt);
+    await stream[Symbol.asyncIterator]().next();
+    endResponse();
+
+    expect(await collectItems(stream)).toEqual(['회식']);
+  });
 
   test('accepts a usage chunk that has no choices', async () => {
     harness.server.setResponders({

@@ -92,6 +92,28 @@ describe.each(Object.keys(CALLS_BY_TASK) as Task[])('%s', task => {
     });
   });
 
+  test('a connection dropped during the body is a truncated response', async () => {
+    const failure = await captureFailure(task, response =>
+      response.writeHead(200).write(' ', () => response.destroy()),
+    );
+
+    expect(failure.causes).toEqual(['truncatedResponse']);
+  });
+
+  test.each([
+    [502, '<html>Bad Gateway</html>', 'serverError'],
+    [404, '{"error": "model x not found"}', 'unknownModel'],
+  ])(
+    'HTTP %d with the nonstandard body %j is logged as %s',
+    async (status, body, cause) => {
+      const failure = await captureFailure(task, response =>
+        response.writeHead(status).end(body),
+      );
+
+      expect(failure.causes).toEqual([cause]);
+    },
+  );
+
   test.each<[string, Responder]>([
     ['headers', () => {}],
     ['body', response => response.writeHead(200).write(' ')],
@@ -164,6 +186,17 @@ test.each([
   );
 
   expect(failure.causes).toEqual(['invalidReasoningEffort']);
+});
+
+test.each([
+  [{ message: 'Overloaded' }, 'serverError'],
+  [{ code: 'rate_limit_exceeded' }, 'rateLimited'],
+])('the error event %j in a stream is logged as %s', async (error, cause) => {
+  const failure = await captureFailure('reply', response =>
+    response.end(`data: ${JSON.stringify({ error })}\n\n`),
+  );
+
+  expect(failure.causes).toEqual([cause]);
 });
 
 test('an unbounded stream is cancelled', async () => {

@@ -1,11 +1,13 @@
-import { toFile } from 'openai';
+import FormData from 'form-data';
 import { z, type ZodType } from 'zod';
 import { SAMPLE_RATE_HZ, type AudioClip } from '../../../contract/audio';
 import type { Logger } from '../dependencies';
 import {
   callEndpoint,
   createAiEndpoint,
+  createJsonBody,
   type EndpointSettings,
+  type RequestBody,
 } from './aiEndpoint';
 import { createAudioClip } from './audioClip';
 import { completeJson, streamChat, type ChatEndpoint } from './chat';
@@ -44,6 +46,25 @@ const MIN_CONNECT_INTERVAL_MS = 10_000;
 
 const transcriptionSchema = z.object({ text: z.string() });
 
+/** `language` is unset: it takes one language, and Whisper translates the other into it. */
+function createTranscriptionBody(
+  model: string,
+  samples: Int16Array,
+): RequestBody {
+  const form = new FormData();
+  form.append('model', model);
+  form.append('file', encodeWav({ samples, sampleRateHz: SAMPLE_RATE_HZ }), {
+    filename: 'speech.wav',
+    contentType: 'audio/wav',
+  });
+  form.append('prompt', TRANSCRIPTION_HINT);
+  form.append('response_format', 'json');
+  return {
+    contentType: form.getHeaders()['content-type'],
+    content: form.getBuffer(),
+  };
+}
+
 export function createAiClient(
   settings: AiSettings,
   logger: Logger,
@@ -68,28 +89,21 @@ export function createAiClient(
       }
       nextConnectMs = performance.now() + MIN_CONNECT_INTERVAL_MS;
       const signal = AbortSignal.timeout(stallTimeoutMs);
-      // A 404 from a service without `/models` also leaves an open connection.
       await Promise.allSettled(
-        [transcription, chat, speech].map(({ client }) =>
-          client.models.list({ signal }),
+        [transcription, chat, speech].map(endpoint =>
+          endpoint.openConnection(signal),
         ),
       );
     },
 
     transcribeSpeech: samples =>
       callEndpoint(transcription, stallTimeoutMs, async signal => {
-        const wav = encodeWav({ samples, sampleRateHz: SAMPLE_RATE_HZ });
-        // `language` is unset: it takes one language, and Whisper translates the other into it.
-        const response = await transcription.client.audio.transcriptions.create(
-          {
-            model: transcription.model,
-            file: await toFile(wav, 'speech.wav', { type: 'audio/wav' }),
-            prompt: TRANSCRIPTION_HINT,
-            response_format: 'json',
-          },
-          { signal },
+        const body = await transcription.postRequest(
+          '/audio/transcriptions',
+          createTranscriptionBody(transcription.model, samples),
+          signal,
         );
-        return transcriptionSchema.parse(response).text;
+        return transcriptionSchema.parse(await body.json()).text;
       }),
 
     streamChat: prompt => streamChat(chat, prompt, stallTimeoutMs),
@@ -99,16 +113,17 @@ export function createAiClient(
 
     synthesizeSpeech: (text, speed) =>
       callEndpoint(speech, stallTimeoutMs, async signal => {
-        const response = await speech.client.audio.speech.create(
-          {
+        const body = await speech.postRequest(
+          '/audio/speech',
+          createJsonBody({
             model: speech.model,
             voice: settings.speech.voice,
             input: text,
             response_format: 'wav',
-          },
-          { signal },
+          }),
+          signal,
         );
-        const wav = Buffer.from(await response.arrayBuffer());
+        const wav = Buffer.from(await body.arrayBuffer());
         return createAudioClip(text, wav, speed);
       }),
   };

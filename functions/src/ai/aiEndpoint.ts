@@ -1,8 +1,16 @@
-import OpenAI, { type ClientOptions } from 'openai';
-import { Agent, fetch } from 'undici';
+/**
+ * Uses undici's `request` instead of `fetch`. The Cloud Functions runtime runs hooks for every
+ * promise, which makes the web streams of `fetch` the largest CPU cost of a turn.
+ */
+import { Agent, request, type Dispatcher } from 'undici';
 import { ApiError } from '../../../contract/errors';
 import type { Logger } from '../dependencies';
-import { AiFailure, REASON_BY_CAUSE, toAiFailure } from './aiFailure';
+import {
+  AiFailure,
+  classifyServiceError,
+  REASON_BY_CAUSE,
+  toAiFailure,
+} from './aiFailure';
 
 export interface EndpointSettings {
   baseUrl: string;
@@ -10,15 +18,32 @@ export interface EndpointSettings {
   apiKey: string;
 }
 
+export interface RequestBody {
+  contentType: string;
+  content: string | Buffer;
+}
+
+export type ResponseBody = Dispatcher.ResponseData['body'];
+
 /** One of the three configured services. */
 export interface AiEndpoint {
-  client: OpenAI;
   model: string;
+  /** Leaves an open connection in the pool, with a request that is not billed. */
+  openConnection(signal: AbortSignal): Promise<void>;
+  /** Rejects unless the status is 2xx. The caller must read or destroy the response body. */
+  postRequest(
+    path: string,
+    body: RequestBody,
+    signal: AbortSignal,
+  ): Promise<ResponseBody>;
   /** Logs the cause of `error` and returns the `ApiError` to throw in its place. */
   reportFailure(error: unknown, timeoutSignal: AbortSignal): ApiError;
 }
 
-/** The default of 4 s is shorter than a turn, so every turn would repeat the TLS handshake. */
+/**
+ * It must neither retry, which the phone does, nor follow a redirect to an unvalidated address.
+ * The default keep-alive of 4 s is shorter than a turn, so every turn would repeat the TLS handshake.
+ */
 const dispatcher = new Agent({ keepAliveTimeout: 50_000 });
 
 const LOOPBACK_HOSTNAME = /^(localhost|127(\.\d+){3}|\[::1\])$/;
@@ -35,32 +60,57 @@ export function isSecureBaseUrl(baseUrl: string): boolean {
   );
 }
 
+export function createJsonBody(value: object): RequestBody {
+  return { contentType: 'application/json', content: JSON.stringify(value) };
+}
+
 export function createAiEndpoint(
   name: string,
   { baseUrl, model, apiKey }: EndpointSettings,
   logger: Logger,
 ): AiEndpoint {
-  // This also rejects an empty URL, for which the SDK would default to a hosted service.
   if (!isSecureBaseUrl(baseUrl)) {
     throw new Error(
       `${name}.baseUrl must be an https:// URL, or an http:// URL on loopback`,
     );
   }
 
-  const client = new OpenAI({
-    baseURL: baseUrl,
-    apiKey,
-    organization: null,
-    project: null,
-    // The phone retries. The SDK's backoff would add seconds to a turn.
-    maxRetries: 0,
-    // The SDK logs the content of a chunk that it cannot parse.
-    logLevel: 'off',
-    // `dispatcher` needs undici's own `fetch`, whose types differ slightly from the DOM's.
-    fetch: fetch as unknown as ClientOptions['fetch'],
-    // A redirect could forward speech to an address that was never validated.
-    fetchOptions: { redirect: 'error', dispatcher },
-  });
+  const urlPrefix = baseUrl.replace(/\/$/, '');
+  const headers = { authorization: `Bearer ${apiKey}`, 'user-agent': 'doran' };
+
+  async function openConnection(signal: AbortSignal): Promise<void> {
+    // A 404 from a service without `/models` also leaves an open connection.
+    const { body } = await request(`${urlPrefix}/models`, {
+      dispatcher,
+      headers,
+      signal,
+    });
+    await body.dump();
+  }
+
+  async function postRequest(
+    path: string,
+    { contentType, content }: RequestBody,
+    signal: AbortSignal,
+  ): Promise<ResponseBody> {
+    const { statusCode, body } = await request(`${urlPrefix}${path}`, {
+      dispatcher,
+      method: 'POST',
+      headers: { ...headers, 'content-type': contentType },
+      body: content,
+      signal,
+    }).catch(() => {
+      throw new AiFailure('connectionFailed');
+    });
+    if (statusCode >= 300) {
+      const errorText = await body.text().catch(() => '');
+      throw new AiFailure(
+        classifyServiceError(errorText, statusCode),
+        statusCode,
+      );
+    }
+    return body;
+  }
 
   function reportFailure(error: unknown, timeoutSignal: AbortSignal): ApiError {
     const { failureCause, httpStatus } = timeoutSignal.aborted
@@ -78,19 +128,22 @@ export function createAiEndpoint(
     );
   }
 
-  return { client, model, reportFailure };
+  return { model, openConnection, postRequest, reportFailure };
 }
 
-/** Runs `sendRequest` under a timeout that, unlike the SDK's own, covers the response body. */
+/** Runs `sendRequest` under a timeout that also covers the response body. */
 export async function callEndpoint<Result>(
   endpoint: AiEndpoint,
   timeoutMs: number,
   sendRequest: (signal: AbortSignal) => Promise<Result>,
 ): Promise<Result> {
-  const signal = AbortSignal.timeout(timeoutMs);
+  const controller = new AbortController();
+  const timer = setTimeout(() => controller.abort(), timeoutMs);
   try {
-    return await sendRequest(signal);
+    return await sendRequest(controller.signal);
   } catch (error) {
-    throw endpoint.reportFailure(error, signal);
+    throw endpoint.reportFailure(error, controller.signal);
+  } finally {
+    clearTimeout(timer);
   }
 }

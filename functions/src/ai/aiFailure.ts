@@ -1,5 +1,4 @@
-import { APIConnectionError, APIError as VendorError } from 'openai';
-import { ZodError } from 'zod';
+import { z, ZodError } from 'zod';
 import type { ErrorReason } from '../../../contract/errors';
 
 /** The operator's log names the cause. The phone receives the reason. */
@@ -52,43 +51,62 @@ const CAUSE_BY_HTTP_STATUS = new Map<unknown, FailureCause>([
   [503, 'rateLimited'],
 ]);
 
-function classifyVendorError(error: VendorError): FailureCause {
+const errorDetailSchema = z.object({
+  code: z.unknown().optional(),
+  param: z.unknown().optional(),
+  message: z.string().catch(''),
+});
+const errorBodySchema = z.object({ error: errorDetailSchema });
+
+/** Treats a body that is not in the protocol's error format as a plain message. */
+function parseErrorDetail(
+  errorText: string,
+): z.infer<typeof errorDetailSchema> {
+  try {
+    return errorBodySchema.parse(JSON.parse(errorText)).error;
+  } catch {
+    return { message: errorText };
+  }
+}
+
+/** `errorText` is a response body, or the data of a stream's error event, whose `httpStatus` is null. */
+export function classifyServiceError(
+  errorText: string,
+  httpStatus: number | null,
+): FailureCause {
+  const { code, param, message } = parseErrorDetail(errorText);
   const knownCause =
-    CAUSE_BY_ERROR_CODE.get(error.code) ??
-    CAUSE_BY_HTTP_STATUS.get(error.status);
+    CAUSE_BY_ERROR_CODE.get(code) ?? CAUSE_BY_HTTP_STATUS.get(httpStatus);
   if (knownCause) {
     return knownCause;
   }
-  // An error event inside a stream has no status.
-  if (error.status === undefined || error.status >= 500) {
+  if (httpStatus === null || httpStatus >= 500) {
     return 'serverError';
   }
+  // A redirect is not followed, so the service was never reached.
+  if (httpStatus < 400) {
+    return 'connectionFailed';
+  }
   // Self-hosted services send no error code, only a message.
-  if (error.param === 'voice' || /\bvoice\b/i.test(error.message)) {
+  if (param === 'voice' || /\bvoice\b/i.test(message)) {
     return 'unknownVoice';
   }
-  if (/reasoning[._ ]effort/i.test(error.message)) {
+  if (/reasoning[._ ]effort/i.test(message)) {
     return 'invalidReasoningEffort';
   }
-  if (/invalid.model|model.*not (found|exist|installed)/i.test(error.message)) {
+  if (/invalid.model|model.*not (found|exist|installed)/i.test(message)) {
     return 'unknownModel';
   }
-  return error.status === 404 ? 'unknownUrl' : 'requestRejected';
+  return httpStatus === 404 ? 'unknownUrl' : 'requestRejected';
 }
 
 export function toAiFailure(error: unknown): AiFailure {
   if (error instanceof AiFailure) {
     return error;
   }
-  if (error instanceof APIConnectionError) {
-    return new AiFailure('connectionFailed');
-  }
-  if (error instanceof VendorError) {
-    return new AiFailure(classifyVendorError(error), error.status);
-  }
   if (error instanceof ZodError || error instanceof SyntaxError) {
     return new AiFailure('malformedOutput');
   }
-  // What remains is `fetch` failing while it reads a response body.
+  // What remains is a connection that failed during the response body.
   return new AiFailure('truncatedResponse');
 }

@@ -2,10 +2,16 @@
  * Chat requests set no token limit or temperature, because no parameter for either is accepted by
  * every service. A timeout and `MAX_STREAM_LENGTH` bound the output instead.
  */
-import type OpenAI from 'openai';
+import { on } from 'node:events';
+import { createParser } from 'eventsource-parser';
 import { z, type ZodType } from 'zod';
-import { callEndpoint, type AiEndpoint } from './aiEndpoint';
-import { AiFailure } from './aiFailure';
+import {
+  callEndpoint,
+  createJsonBody,
+  type AiEndpoint,
+  type ResponseBody,
+} from './aiEndpoint';
+import { AiFailure, classifyServiceError } from './aiFailure';
 import { parseJsonOutput, removeReasoning } from './chatOutput';
 import type { Prompt } from './prompts/prompt';
 
@@ -33,19 +39,30 @@ const completionSchema = z.object({
   ),
 });
 
-function buildRequestBody(
-  { model, reasoningEffort }: ChatEndpoint,
+function requestCompletion(
+  endpoint: ChatEndpoint,
   { messages }: Prompt,
-): OpenAI.ChatCompletionCreateParamsNonStreaming {
-  // Each service defines its own values, so the SDK's union is too narrow.
-  const effort = (reasoningEffort || undefined) as OpenAI.ReasoningEffort;
-  return { model, messages, reasoning_effort: effort };
+  parameters: object,
+  signal: AbortSignal,
+): Promise<ResponseBody> {
+  const body = createJsonBody({
+    model: endpoint.model,
+    messages,
+    reasoning_effort: endpoint.reasoningEffort || undefined,
+    ...parameters,
+  });
+  return endpoint.postRequest('/chat/completions', body, signal);
 }
 
-function parseCompletion(completion: unknown): {
+function parseCompletion(json: string): {
   content: string;
   isFinal: boolean;
 } {
+  const completion: unknown = JSON.parse(json);
+  // A service that fails after sending status 200 reports it in the body.
+  if (Object(completion).error) {
+    throw new AiFailure(classifyServiceError(json, null));
+  }
   const [choice] = completionSchema.parse(completion).choices;
   const message = choice?.message ?? choice?.delta;
   if (message?.refusal || choice?.finish_reason === 'content_filter') {
@@ -60,6 +77,16 @@ function parseCompletion(completion: unknown): {
   };
 }
 
+/** The returned function maps each chunk of a stream to the JSON data of the events that it completes. */
+function createEventParser(): (chunk: string) => string[] {
+  const eventData: string[] = [];
+  const parser = createParser({ onEvent: ({ data }) => eventData.push(data) });
+  return chunk => {
+    parser.feed(chunk);
+    return eventData.splice(0).filter(data => data !== '[DONE]');
+  };
+}
+
 /** `idleTimeoutMs` limits the wait for each piece of text. Reasoning does not reset it. */
 export async function* streamChat(
   endpoint: ChatEndpoint,
@@ -68,31 +95,36 @@ export async function* streamChat(
 ): AsyncGenerator<string> {
   const controller = new AbortController();
   const abortRequest = (): void => controller.abort();
-  let idleTimer = setTimeout(abortRequest, idleTimeoutMs);
+  const idleTimer = setTimeout(abortRequest, idleTimeoutMs);
   let output = '';
   let yieldedLength = 0;
   let isFinished = false;
+  const parseEvents = createEventParser();
   try {
-    const stream = await endpoint.client.chat.completions.create(
-      { ...buildRequestBody(endpoint, prompt), stream: true },
-      { signal: controller.signal },
+    const body = await requestCompletion(
+      endpoint,
+      prompt,
+      { stream: true },
+      controller.signal,
     );
-    for await (const chunk of stream) {
-      const { content, isFinal } = parseCompletion(chunk);
-      isFinished ||= isFinal;
-      output += content;
-      if (output.length > MAX_STREAM_LENGTH) {
-        throw new AiFailure('malformedOutput');
-      }
-      const newText = removeReasoning(output).slice(yieldedLength);
-      if (newText) {
-        clearTimeout(idleTimer);
-        idleTimer = setTimeout(abortRequest, idleTimeoutMs);
-        yieldedLength += newText.length;
-        yield newText;
+    body.setEncoding('utf8');
+    // The stream's own iterator creates several more promises for each token.
+    for await (const [chunk] of on(body, 'data', { close: ['end'] })) {
+      for (const data of parseEvents(chunk)) {
+        const { content, isFinal } = parseCompletion(data);
+        isFinished ||= isFinal;
+        output += content;
+        if (output.length > MAX_STREAM_LENGTH) {
+          throw new AiFailure('malformedOutput');
+        }
+        const newText = removeReasoning(output).slice(yieldedLength);
+        if (newText) {
+          idleTimer.refresh();
+          yieldedLength += newText.length;
+          yield newText;
+        }
       }
     }
-    // The SDK ends an aborted or truncated stream without an error.
     if (!isFinished) {
       throw new AiFailure('truncatedResponse');
     }
@@ -100,6 +132,7 @@ export async function* streamChat(
     throw endpoint.reportFailure(error, controller.signal);
   } finally {
     clearTimeout(idleTimer);
+    abortRequest();
   }
 }
 
@@ -110,14 +143,10 @@ export function completeJson<Output>(
   timeoutMs: number,
 ): Promise<Output> {
   return callEndpoint(endpoint, timeoutMs, async signal => {
-    const completion = await endpoint.client.chat.completions.create(
-      {
-        ...buildRequestBody(endpoint, prompt),
-        // More services support this than `json_schema`.
-        response_format: { type: 'json_object' },
-      },
-      { signal },
-    );
-    return schema.parse(parseJsonOutput(parseCompletion(completion).content));
+    // More services support this than `json_schema`.
+    const parameters = { response_format: { type: 'json_object' } };
+    const body = await requestCompletion(endpoint, prompt, parameters, signal);
+    const { content } = parseCompletion(await body.text());
+    return schema.parse(parseJsonOutput(content));
   });
 }
