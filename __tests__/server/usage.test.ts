@@ -109,9 +109,15 @@ describe("the learner's quota", () => {
 
   test('counts nothing when the precondition fails', async () => {
     const error = new Error('Precondition failed');
+    const precondition = {
+      ref: getUserRef(dependencies.firestore, uid),
+      checkSnapshot: () => {
+        throw error;
+      },
+    };
 
     await expect(
-      reserveUsage(dependencies, uid, ONE_CALL, () => Promise.reject(error)),
+      reserveUsage(dependencies, uid, ONE_CALL, precondition),
     ).rejects.toBe(error);
 
     expect(await readUsageByDate(dependencies, uid)).toEqual({

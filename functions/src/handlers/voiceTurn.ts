@@ -1,3 +1,4 @@
+import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import { SAMPLE_RATE_HZ } from '../../../contract/audio';
 import { ApiError } from '../../../contract/errors';
 import { MAX_SESSION_SEC } from '../../../contract/limits';
@@ -17,12 +18,7 @@ import { reserveUsage } from '../store/usageStore';
 /** The phone's timer stops during pauses, which the server cannot see. */
 const PAUSE_ALLOWANCE_SEC = 15 * 60;
 
-async function checkSessionIsLive(
-  { firestore, clock }: ServerDependencies,
-  uid: string,
-  sessionId: string,
-): Promise<void> {
-  const snapshot = await getSessionRef(firestore, uid, sessionId).get();
+function checkSessionIsLive(snapshot: DocumentSnapshot, nowMs: number): void {
   const session = sessionSchema.optional().parse(snapshot.data());
   if (!session || session.endedAt !== null) {
     throw new ApiError(
@@ -30,7 +26,7 @@ async function checkSessionIsLive(
       'sessionId is not a live session of the caller.',
     );
   }
-  const ageSec = (clock.getEpochMs() - session.startedAt) / 1000;
+  const ageSec = (nowMs - session.startedAt) / 1000;
   if (ageSec > MAX_SESSION_SEC + PAUSE_ALLOWANCE_SEC) {
     throw new ApiError(
       'quotaExceeded',
@@ -61,16 +57,15 @@ export async function handleVoiceTurn(
   request: VoiceTurnRequest,
   sendEvent: (event: TurnEvent) => void,
 ): Promise<VoiceTurnResponse> {
+  const { firestore, clock, ai } = dependencies;
   if (request.kind === 'warmup') {
     // A new instance opens its Firestore connection on the first read.
-    await Promise.all([
-      getUserRef(dependencies.firestore, uid).get(),
-      warmUpTurn(dependencies.ai),
-    ]);
+    await Promise.all([getUserRef(firestore, uid).get(), warmUpTurn(ai)]);
     return { outcome: 'noReply' };
   }
-  await reserveUsage(dependencies, uid, calculateUsage(request), () =>
-    checkSessionIsLive(dependencies, uid, request.context.sessionId),
-  );
-  return runTurn(dependencies.ai, request, sendEvent);
+  await reserveUsage(dependencies, uid, calculateUsage(request), {
+    ref: getSessionRef(firestore, uid, request.context.sessionId),
+    checkSnapshot: snapshot => checkSessionIsLive(snapshot, clock.getEpochMs()),
+  });
+  return runTurn(ai, request, sendEvent);
 }

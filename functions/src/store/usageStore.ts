@@ -4,6 +4,7 @@ import {
   GrpcStatus,
   Timestamp,
   type DocumentReference,
+  type DocumentSnapshot,
 } from 'firebase-admin/firestore';
 import { ApiError } from '../../../contract/errors';
 import type { ServerDependencies } from '../dependencies';
@@ -16,7 +17,7 @@ import {
 } from '../domain/usage';
 import { getErrorCode } from '../errorFields';
 import { getUsageShardsCollection, getUserRef } from './paths';
-import { createAccountDeletedError, loadUser } from './userStore';
+import { createAccountDeletedError, parseActiveUser } from './userStore';
 
 /** A TTL policy in `firestore.indexes.json` deletes a shard after this time. */
 const SHARD_RETENTION_MS = 7 * 24 * 60 * 60 * 1000;
@@ -28,10 +29,17 @@ interface Counters {
   shardRef: DocumentReference;
 }
 
+/** A document that is read in the same request as the counters. */
+interface Precondition {
+  ref: DocumentReference;
+  /** Throws to refuse the call. */
+  checkSnapshot(snapshot: DocumentSnapshot): void;
+}
+
 /**
  * Counts `usage` against the learner's and the project's quota for the UTC day. Call it before any
- * AI request. Throws `accountDeleted`, `quotaExceeded` or the error of `checkPrecondition`, which
- * runs in the same round trip as the reads, and then counts nothing.
+ * AI request. Throws `accountDeleted`, `quotaExceeded` or the error of a precondition, and then
+ * counts nothing.
  *
  * It increments first and reads second, so each call sees every call that was accepted before it.
  * A transaction would take as many round trips, and overlapping calls would abort each other.
@@ -40,24 +48,27 @@ export async function reserveUsage(
   dependencies: ServerDependencies,
   uid: string,
   usage: Usage,
-  checkPrecondition?: () => Promise<void>,
+  precondition?: Precondition,
 ): Promise<void> {
   const { firestore, clock, limits } = dependencies;
   const counters = selectCounters(dependencies, uid);
   await incrementCounters(counters, usage, 1);
   try {
-    const [user, shard] = await Promise.all([
-      loadUser(firestore, uid),
-      counters.shardRef.get(),
-      checkPrecondition?.(),
-    ]);
+    const [userSnapshot, shardSnapshot, preconditionSnapshot] =
+      await firestore.getAll(
+        counters.userRef,
+        counters.shardRef,
+        ...(precondition ? [precondition.ref] : []),
+      );
+    const user = parseActiveUser(userSnapshot!);
+    precondition?.checkSnapshot(preconditionSnapshot!);
     // The entry is missing if an overlapping call deleted it just after UTC midnight.
     const learnerUsage = user.usageByDate[counters.utcDate] ?? usage;
     const accountAgeMs = clock.getEpochMs() - user.createdAt;
     checkQuota('learner', learnerUsage, limits.learnerDailyMinutes);
     checkQuota(
       'project',
-      usageSchema.parse(shard.data()),
+      usageSchema.parse(shardSnapshot!.data()),
       getShardQuotaMinutes(limits, accountAgeMs),
     );
     await deletePastUsage(counters, Object.keys(user.usageByDate));

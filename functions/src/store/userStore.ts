@@ -74,6 +74,11 @@ function checkUserIsActive(snapshot: DocumentSnapshot): void {
   }
 }
 
+export function parseActiveUser(snapshot: DocumentSnapshot): StoredUser {
+  checkUserIsActive(snapshot);
+  return storedUserSchema.parse(snapshot.data());
+}
+
 /**
  * Throws `accountDeleted` unless the user is active. A deleted account's ID token stays valid for
  * up to an hour, so every transaction that writes under `users/{uid}` must read the user first.
