@@ -1,5 +1,5 @@
 import { mulaw } from 'alawmulaw';
-import { fromByteArray, toByteArray } from 'base64-js';
+import { fromByteArray } from 'base64-js';
 import { z } from 'zod';
 import { MAX_AUDIO_SEC } from './limits';
 
@@ -17,10 +17,6 @@ export const encodedSpeechSchema = z
 
 export function encodeSpeech(samples: Int16Array): string {
   return fromByteArray(mulaw.encode(samples));
-}
-
-export function decodeSpeech(encodedSpeech: string): Int16Array {
-  return mulaw.decode(toByteArray(encodedSpeech));
 }
 
 /** One clause of companion speech, as a complete WAV file. */

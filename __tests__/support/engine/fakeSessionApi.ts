@@ -1,5 +1,5 @@
 /** An in-memory server that follows the `voiceTurn` protocol with fixed delays. */
-import { decodeSpeech } from '../../../contract/audio';
+import { decodeSpeech } from '../../../functions/src/ai/speechDecoding';
 import { isLikelyComplete } from '../../../contract/endOfTurn';
 import { ApiError } from '../../../contract/errors';
 import { joinText } from '../../../contract/text';

@@ -2,7 +2,8 @@ import {
   MAX_DISCARDED_REPLY_COUNT,
   MAX_RESENT_AUDIO_MS,
 } from '../../../app/engine/turns/turnConfig';
-import { decodeSpeech, SAMPLE_RATE_HZ } from '../../../contract/audio';
+import { SAMPLE_RATE_HZ } from '../../../contract/audio';
+import { decodeSpeech } from '../../../functions/src/ai/speechDecoding';
 import { MAX_LINE_LENGTH } from '../../../contract/limits';
 import { voiceTurnRequestSchema } from '../../../contract/turn';
 import { startListeningSession } from '../../support/engine/sessionHarness';

@@ -1,9 +1,6 @@
 import { concatSamples } from '../../../app/engine/hearing/frames';
-import {
-  decodeSpeech,
-  encodeSpeech,
-  SAMPLE_RATE_HZ,
-} from '../../../contract/audio';
+import { encodeSpeech, SAMPLE_RATE_HZ } from '../../../contract/audio';
+import { decodeSpeech } from '../../../functions/src/ai/speechDecoding';
 import { splitWords } from '../../../contract/text';
 import { startLocalAiService } from '../../../dev/ai/server';
 import { createAiClient } from '../../../functions/src/ai/aiClient';

@@ -46,27 +46,36 @@ export function changeSpeed(audio: PcmAudio, speed: number): PcmAudio {
   const input = new Int16Array(samples.length + 3 * segmentLength);
   input.set(samples);
   const output = new Int16Array(Math.ceil(samples.length / speed));
-  output.set(input.subarray(0, Math.min(segmentLength, output.length)));
 
-  let inputIndex = segmentLength;
+  let inputIndex = 0;
   for (
-    let outputIndex = segmentLength;
+    let outputIndex = 0;
     outputIndex < output.length;
     outputIndex += segmentLength
   ) {
-    // Crossfades from the natural continuation to a similar segment near the scheduled position.
+    const segment = output.subarray(outputIndex, outputIndex + segmentLength);
     const continuation = input.subarray(inputIndex, inputIndex + segmentLength);
     const searchIndex = Math.max(
       0,
       Math.round(outputIndex * speed - segmentLength / 2),
     );
+    // Inside the search range, the natural continuation is its own best match.
+    if (
+      inputIndex >= searchIndex &&
+      inputIndex <= searchIndex + segmentLength
+    ) {
+      segment.set(continuation.subarray(0, segment.length));
+      inputIndex += segmentLength;
+      continue;
+    }
+
+    // Crossfades from the natural continuation to a similar segment near the scheduled position.
     const candidates = input.subarray(
       searchIndex,
       searchIndex + 2 * segmentLength,
     );
     const matchIndex =
       searchIndex + findSimilarOffset(candidates, continuation, offsetStride);
-    const segment = output.subarray(outputIndex, outputIndex + segmentLength);
     for (let index = 0; index < segment.length; index++) {
       const weight = index / segmentLength;
       segment[index] =

@@ -1,4 +1,3 @@
-import { decodeSpeech } from '../../../contract/audio';
 import { isLikelyComplete } from '../../../contract/endOfTurn';
 import { joinText } from '../../../contract/text';
 import type {
@@ -19,6 +18,7 @@ import {
   sendSilenceQuestion,
   type Turn,
 } from './reply';
+import { decodeSpeech } from './speechDecoding';
 
 export type TurnRequest = Exclude<VoiceTurnRequest, { kind: 'warmup' }>;
 

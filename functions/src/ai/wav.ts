@@ -53,8 +53,8 @@ function findChunk(wav: Buffer, chunkId: string): Buffer | null {
   return null;
 }
 
-function readFloatSample(data: Buffer, offset: number): number {
-  return Math.max(-1, Math.min(1, data.readFloatLE(offset))) * MAX_INT16;
+function readFloatSample(view: DataView, offset: number): number {
+  return Math.max(-1, Math.min(1, view.getFloat32(offset, true))) * MAX_INT16;
 }
 
 /** Decodes the first channel of a 16-bit PCM or 32-bit float WAV file. Returns null for anything else. */
@@ -83,11 +83,13 @@ export function decodeWav(wav: Buffer): PcmAudio | null {
   }
 
   const frameSize = (channelCount * bitsPerSample) / 8;
+  // Several times faster than the `read…` methods of `Buffer`.
+  const view = new DataView(data.buffer, data.byteOffset, data.length);
   const samples = new Int16Array(Math.floor(data.length / frameSize));
   for (let index = 0; index < samples.length; index++) {
     samples[index] = isFloat
-      ? readFloatSample(data, index * frameSize)
-      : data.readInt16LE(index * frameSize);
+      ? readFloatSample(view, index * frameSize)
+      : view.getInt16(index * frameSize, true);
   }
   return { samples, sampleRateHz };
 }
