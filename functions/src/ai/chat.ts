@@ -95,7 +95,7 @@ export async function* streamChat(
 ): AsyncGenerator<string> {
   const controller = new AbortController();
   const abortRequest = (): void => controller.abort();
-  const idleTimer = setTimeout(abortRequest, idleTimeoutMs);
+  let idleTimer = setTimeout(abortRequest, idleTimeoutMs);
   let output = '';
   let yieldedLength = 0;
   let isFinished = false;
@@ -119,7 +119,8 @@ export async function* streamChat(
         }
         const newText = removeReasoning(output).slice(yieldedLength);
         if (newText) {
-          idleTimer.refresh();
+          clearTimeout(idleTimer);
+          idleTimer = setTimeout(abortRequest, idleTimeoutMs);
           yieldedLength += newText.length;
           yield newText;
         }
