@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { usePalette } from '../context/theme';
 import { useAppSelector } from '../redux/hooks';
+import type { ListName } from '../redux/pagedList';
 import Button from './Button';
 import EmptyState, { type EmptyStateProps } from './EmptyState';
 
 interface ListFallbackProps {
-  listName: 'facts' | 'history';
+  listName: ListName;
   emptyState: EmptyStateProps;
   onRetry: () => void;
 }

@@ -1,27 +1,18 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import {
-  SectionList,
-  StyleSheet,
-  View,
-  type SectionListProps,
-} from 'react-native';
+import { SectionList, StyleSheet, type SectionListProps } from 'react-native';
 import { PAGE_MARGIN } from '../context/theme';
-import { useRefreshOnFocus } from '../hooks/useRefreshOnFocus';
 import { useAppSelector } from '../redux/hooks';
-import type { PageName } from '../redux/pagedList';
-import AppText from './AppText';
-import Button from './Button';
+import type { ListName, PageName } from '../redux/pagedList';
 import type { EmptyStateProps } from './EmptyState';
-import ErrorText from './ErrorText';
 import ListFallback from './ListFallback';
-import Notice from './Notice';
+import ListFooter from './ListFooter';
+import ListHeader from './ListHeader';
 
 interface PagedSectionListProps<Item, Section> extends Pick<
   SectionListProps<Item, Section>,
   'sections' | 'renderItem' | 'renderSectionHeader'
 > {
-  listName: 'facts' | 'history';
+  listName: ListName;
   title: string;
   subtitle: string;
   emptyState: EmptyStateProps;
@@ -31,7 +22,7 @@ interface PagedSectionListProps<Item, Section> extends Pick<
   onLoadPage: (pageName: PageName) => void;
 }
 
-/** The body of the Memory and History tabs. */
+/** The body of the Memory and History tabs. Each of its renders visits every mounted cell. */
 const PagedSectionList = <Item extends { id: string }, Section>({
   listName,
   title,
@@ -42,64 +33,11 @@ const PagedSectionList = <Item extends { id: string }, Section>({
   onLoadPage,
   ...listProps
 }: PagedSectionListProps<Item, Section>): ReactElement => {
-  const { t } = useTranslation();
-  const { hasMore, isLoaded, requestId, failedPage } = useAppSelector(
-    state => state[listName],
+  const hasFailed = useAppSelector(
+    state => state[listName].failedPage !== null,
   );
-  const isOnline = useAppSelector(state => state.device.isOnline);
-  const hasContent = isLoaded || listProps.sections.length > 0;
   const loadFirstPage = (): void => onLoadPage('first');
   const loadNextPage = (): void => onLoadPage('next');
-  useRefreshOnFocus(loadFirstPage);
-
-  const header = (
-    <View>
-      <AppText role="heading" variant="title">
-        {title}
-      </AppText>
-      <AppText variant="detail" color="secondaryText">
-        {subtitle}
-      </AppText>
-      {hasContent && !isOnline && (
-        <Notice
-          icon="cloud-offline"
-          title={t('common.offline')}
-          body={t('list.cached')}
-          style={styles.block}
-        />
-      )}
-      {hasContent && isOnline && failedPage === 'first' && (
-        <View style={styles.block}>
-          <Notice
-            isDanger
-            icon="alert-circle"
-            title={t('list.refreshFailed')}
-            body={t('list.cached')}
-          />
-          <Button
-            variant="tinted"
-            label={t('common.retry')}
-            onPress={loadFirstPage}
-          />
-        </View>
-      )}
-    </View>
-  );
-
-  const footer = (
-    <View style={styles.block}>
-      {failedPage === 'next' && (
-        <ErrorText message={t('errors.other')} isCentered />
-      )}
-      <Button
-        variant="tinted"
-        label={nextPageLabel}
-        isDisabled={!isOnline}
-        isBusy={requestId !== null}
-        onPress={loadNextPage}
-      />
-    </View>
-  );
 
   return (
     <SectionList
@@ -110,7 +48,15 @@ const PagedSectionList = <Item extends { id: string }, Section>({
       stickySectionHeadersEnabled={false}
       windowSize={5}
       contentContainerStyle={styles.content}
-      ListHeaderComponent={header}
+      ListHeaderComponent={
+        <ListHeader
+          listName={listName}
+          title={title}
+          subtitle={subtitle}
+          hasRows={listProps.sections.length > 0}
+          onRefresh={loadFirstPage}
+        />
+      }
       ListEmptyComponent={
         <ListFallback
           listName={listName}
@@ -118,15 +64,20 @@ const PagedSectionList = <Item extends { id: string }, Section>({
           onRetry={loadFirstPage}
         />
       }
-      ListFooterComponent={hasMore ? footer : null}
-      onEndReached={loadsOnScroll && !failedPage ? loadNextPage : undefined}
+      ListFooterComponent={
+        <ListFooter
+          listName={listName}
+          label={nextPageLabel}
+          onLoadNextPage={loadNextPage}
+        />
+      }
+      onEndReached={loadsOnScroll && !hasFailed ? loadNextPage : undefined}
     />
   );
 };
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: PAGE_MARGIN, paddingVertical: 17 },
-  block: { gap: 8, marginTop: 16 },
 });
 
 export default PagedSectionList;

@@ -10,6 +10,7 @@ import type { CachedList } from './cache';
 import type { RootState } from './rootReducer';
 import type { ThunkContext } from './types';
 
+export type ListName = 'facts' | 'history';
 export type PageName = 'first' | 'next';
 
 export interface PagedList<Item> extends CachedList<Item> {
