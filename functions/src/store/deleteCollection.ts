@@ -3,17 +3,20 @@ import type { CollectionReference } from 'firebase-admin/firestore';
 const BATCH_SIZE = 500;
 
 /**
- * Deletes every document of a collection that has no subcollections.
+ * Deletes every document of one learner's collection, which must have no subcollections.
  * `recursiveDelete` starts at 500 documents a second, which a learner would wait for.
  */
 export async function deleteCollection(
   collection: CollectionReference,
 ): Promise<void> {
-  const { docs } = await collection.select().limit(BATCH_SIZE).get();
-  const batch = collection.firestore.batch();
-  docs.forEach(snapshot => batch.delete(snapshot.ref));
-  await batch.commit();
-  if (docs.length === BATCH_SIZE) {
-    await deleteCollection(collection);
+  const { docs } = await collection.select().get();
+  const commits: Promise<unknown>[] = [];
+  for (let index = 0; index < docs.length; index += BATCH_SIZE) {
+    const batch = collection.firestore.batch();
+    docs
+      .slice(index, index + BATCH_SIZE)
+      .forEach(({ ref }) => batch.delete(ref));
+    commits.push(batch.commit());
   }
+  await Promise.all(commits);
 }
