@@ -102,7 +102,7 @@ export function createFunctions(
     voiceTurn: defineCallable('voiceTurn', handleVoiceTurn, {
       minInstances,
       memory: '1GiB',
-      // Audio and five HTTP requests per reply use up one vCPU well before the default of 80.
+      // 200 conversations keep about 30 calls open and use 75 to 90% of one core.
       concurrency: 30,
     }),
     saveSummary: defineCallable('saveSummary', handleSaveSummary, {
