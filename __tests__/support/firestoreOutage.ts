@@ -6,7 +6,7 @@ import {
 } from 'firebase-admin/firestore';
 
 /** The methods of `DocumentReference` call `Firestore.getAll` and `WriteBatch.commit`. */
-const OPERATIONS: [prototype: any, method: string, isWrite: boolean][] = [
+const OPERATIONS: [prototype: object, method: string, isWrite: boolean][] = [
   [Firestore.prototype, 'getAll', false],
   [Query.prototype, 'get', false],
   [Transaction.prototype, 'get', false],

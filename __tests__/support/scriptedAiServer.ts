@@ -14,9 +14,9 @@ export interface AiRequest {
   /** `models`, `transcription`, `speech`, or the task of a chat prompt such as `reply`. */
   task: string;
   headers: IncomingMessage['headers'];
-  body: any;
+  body: unknown;
   /** The JSON data block of a chat prompt. */
-  data: any;
+  data: unknown;
 }
 
 export type Responder = (
