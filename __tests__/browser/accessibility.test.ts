@@ -22,11 +22,29 @@ async function setColorScheme(page: Page, colorScheme: 'dark' | 'light') {
   );
 }
 
+/** During a sheet's animation, axe measures contrast against whatever is behind it. */
+async function waitForAnimationEnd(page: Page) {
+  const readStyles = () =>
+    page.evaluate(async () => {
+      await new Promise(requestAnimationFrame);
+      await new Promise(requestAnimationFrame);
+      const elements = document.querySelectorAll('[style]');
+      return Array.from(elements, element => element.style.cssText).join();
+    });
+  let previousStyles;
+  let styles = await readStyles();
+  while (styles !== previousStyles) {
+    previousStyles = styles;
+    styles = await readStyles();
+  }
+}
+
 /** Waits for `text`, then scans the screen in both themes. */
 async function expectAccessible(page: Page, text: string) {
   await waitForText(page, text);
   for (const colorScheme of ['dark', 'light'] as const) {
     await setColorScheme(page, colorScheme);
+    await waitForAnimationEnd(page);
     const { violations } = await page.evaluate(() =>
       window.axe.run({ exclude: '#panel' }, { resultTypes: ['violations'] }),
     );
@@ -34,7 +52,7 @@ async function expectAccessible(page: Page, text: string) {
       .filter(({ impact }) => impact === 'serious' || impact === 'critical')
       .map(
         ({ id, nodes }) =>
-          `"${text}", ${colorScheme}: ${id} at ${nodes[0].html}`,
+          `"${text}", ${colorScheme}: ${id} at ${nodes[0].html} ${nodes[0].failureSummary}`,
       );
     expect(problems).toEqual([]);
   }
@@ -55,7 +73,7 @@ test(
     await tapButton(page, 'Done');
     await expectAccessible(page, 'day streak');
     await openTab(page, 'History');
-    await expectAccessible(page, 'Summaries and corrections');
+    await expectAccessible(page, 'Your past talks');
     await page.getByTestId('history-entry').click();
     await expectAccessible(page, 'What we talked about');
   }),
