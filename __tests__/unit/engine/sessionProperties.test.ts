@@ -52,9 +52,13 @@ async function runScenario(actions) {
   const harness = await startListeningSession();
   const { server, session, audioSession, connectivity } = harness;
   const spokenMarkers = [];
+  const everShownMarkers = new Set();
   let lines = [];
+  const findWords = pattern =>
+    lines.flatMap(line => line.text.match(pattern) ?? []);
   session.subscribe(snapshot => {
     lines = snapshot.lines.length > 0 ? snapshot.lines : lines;
+    findWords(/marker\d+/g).forEach(marker => everShownMarkers.add(marker));
   });
 
   const handlers = {
@@ -85,11 +89,10 @@ async function runScenario(actions) {
   session.resumeSession();
   await harness.advanceTime(SETTLE_TIMEOUT_MS);
 
-  const findWords = pattern =>
-    lines.flatMap(line => line.text.match(pattern) ?? []);
   return {
     harness,
     spokenMarkers,
+    everShownMarkers,
     shownMarkers: findWords(/marker\d+/g),
     shownReplies: findWords(/number \d+/g),
   };
@@ -119,6 +122,11 @@ test('no line is doubled or reordered', () =>
       expect(shownReplies).toEqual([...new Set(shownReplies)]);
     },
   ));
+
+test('words that were shown are never lost to a failure, mute, pause or End', () =>
+  checkProperty(anyScenario, ({ everShownMarkers, shownMarkers }) => {
+    expect(shownMarkers).toEqual([...everShownMarkers]);
+  }));
 
 test('no utterance is lost to pauses, overlaps, slow calls or network gaps', () =>
   checkProperty(
