@@ -1,3 +1,4 @@
+import { hasChanges } from './hasChanges';
 import type { Unsubscribe } from './ports';
 import { COUNTDOWN_MS } from './sessionConfig';
 import type { SessionSnapshot } from './types';
@@ -34,8 +35,7 @@ export class SnapshotStore {
   }
 
   updateSnapshot(changes: Partial<SessionSnapshot>): void {
-    const keys = Object.keys(changes) as (keyof SessionSnapshot)[];
-    if (keys.some(key => changes[key] !== this.snapshot[key])) {
+    if (hasChanges(this.snapshot, changes)) {
       this.snapshot = { ...this.snapshot, ...changes };
       this.listeners.forEach(listener => listener(this.snapshot));
     }

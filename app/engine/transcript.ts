@@ -1,6 +1,7 @@
 import { detectLineLanguage } from '../../contract/language';
 import { MAX_CONTEXT_LENGTH, MAX_LINE_LENGTH } from '../../contract/limits';
 import type { TurnContext } from '../../contract/turn';
+import { hasChanges } from './hasChanges';
 import type { SubtitleLine } from './types';
 
 type LineContent = Pick<SubtitleLine, 'text' | 'gloss' | 'correction'>;
@@ -49,8 +50,12 @@ export class Transcript {
       id,
       getText: () => content.text,
       updateLine: changes => {
-        content = { ...content, ...changes };
-        this.writeLine(id, speaker, content);
+        // A new list makes the session write a checkpoint and the screen render.
+        if (hasChanges(content, changes)) {
+          content = { ...content, ...changes };
+          this.writeLine(id, speaker, content);
+        }
+        this.onChange();
       },
     };
   }
@@ -74,6 +79,5 @@ export class Transcript {
       ? this.lines.map(line => (line === oldLine ? newLine : line))
       : [...this.lines, newLine];
     this.lines = lines.filter(line => line.text !== '');
-    this.onChange();
   }
 }

@@ -134,3 +134,12 @@ describe('a slow reply', () => {
     expect(await harness.waitUntil(isStillThinking)).toBeGreaterThan(6500);
   });
 });
+
+test('the end of a reply keeps the identity of the unchanged lines', async () => {
+  await harness.speakText('I like coffee');
+  await harness.waitForReplyStart();
+  const { lines } = harness.getSnapshot();
+  await harness.waitForReplyEnd();
+
+  expect(harness.getSnapshot().lines).toBe(lines);
+});
