@@ -6,6 +6,10 @@ import { MAX_AUDIO_SEC } from './limits';
 /** Microphone audio is 16-bit mono at this rate, from capture to the recognizer. */
 export const SAMPLE_RATE_HZ = 16_000;
 
+export function convertSamplesToMs(sampleCount: number): number {
+  return (sampleCount / SAMPLE_RATE_HZ) * 1000;
+}
+
 const MAX_ENCODED_SPEECH_LENGTH = (MAX_AUDIO_SEC * SAMPLE_RATE_HZ * 4) / 3;
 
 /** Learner speech as base64 G.711 μ-law, which uploads in half the time of 16-bit PCM. */

@@ -2,7 +2,7 @@
 import { startSession } from '../../../app/engine/session';
 import { createSessionOutbox } from '../../../app/engine/sessionOutbox';
 import { createLocalStore } from '../../../app/services/localStoreService';
-import { SAMPLE_RATE_HZ } from '../../../contract/audio';
+import { convertSamplesToMs } from '../../../contract/audio';
 import { createVirtualClock } from '../../../dev/virtualClock';
 import {
   createFakeAudioSession,
@@ -71,7 +71,7 @@ export function createHarness({
     startSpeaking: (text, wordMs) => {
       const samples = codec.synthesizeSpeech(text, wordMs);
       ports.microphone.playSamples(samples);
-      return (samples.length / SAMPLE_RATE_HZ) * 1000;
+      return convertSamplesToMs(samples.length);
     },
     speakText: (text, wordMs) =>
       clock.advanceTime(harness.startSpeaking(text, wordMs)),

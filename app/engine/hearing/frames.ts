@@ -1,8 +1,8 @@
-import { SAMPLE_RATE_HZ } from '../../../contract/audio';
+import { convertSamplesToMs } from '../../../contract/audio';
 
 /** The frame length that Silero requires at 16 kHz. */
 export const FRAME_SAMPLE_COUNT = 512;
-export const FRAME_MS = (FRAME_SAMPLE_COUNT / SAMPLE_RATE_HZ) * 1000;
+export const FRAME_MS = convertSamplesToMs(FRAME_SAMPLE_COUNT);
 export const PCM_FULL_SCALE = 32_768;
 
 /** The range of dBFS that `measureLevel` maps to 0 to 1. */

@@ -1,4 +1,4 @@
-import { SAMPLE_RATE_HZ } from '../../../contract/audio';
+import { convertSamplesToMs } from '../../../contract/audio';
 import { isLikelyComplete } from '../../../contract/endOfTurn';
 import { joinText } from '../../../contract/text';
 import { concatSamples } from '../hearing/frames';
@@ -16,10 +16,6 @@ export interface UtteranceWindow {
   samples: Int16Array;
   /** The length of the utterance up to the end of `samples`. */
   endSampleCount: number;
-}
-
-function convertToMs(sampleCount: number): number {
-  return (sampleCount / SAMPLE_RATE_HZ) * 1000;
 }
 
 /** A recognizer ends every fragment with a full stop, which is wrong once more words follow. */
@@ -51,8 +47,9 @@ export class UtteranceBuffer {
     const committableCount =
       this.transcribed.sampleCount - this.committed.sampleCount;
     if (
-      convertToMs(this.uncommittedSamples.length) > MAX_RESENT_AUDIO_MS &&
-      convertToMs(committableCount) >= MIN_COMMITTED_AUDIO_MS
+      convertSamplesToMs(this.uncommittedSamples.length) >
+        MAX_RESENT_AUDIO_MS &&
+      convertSamplesToMs(committableCount) >= MIN_COMMITTED_AUDIO_MS
     ) {
       this.uncommittedSamples = this.uncommittedSamples.slice(committableCount);
       this.committed = {
