@@ -1,8 +1,9 @@
 import dayjs from 'dayjs';
 import 'dayjs/locale/ko';
 import type { i18n } from 'i18next';
+import { addDays } from '../../contract/localDate';
 import { getErrorReason } from '../../contract/errors';
-import { addDays, parseLocalTime } from '../utils/localTime';
+import { parseLocalTime } from '../utils/localTime';
 
 /** `m:ss` */
 export function formatTimer(totalSec: number): string {

@@ -37,10 +37,6 @@ export function toLocalDateTime(
   return { date: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
 }
 
-export function addDays(localDate: string, dayCount: number): string {
-  return dayjs(localDate).add(dayCount, 'day').format('YYYY-MM-DD');
-}
-
 /** Places `localTime` on an arbitrary date that has no daylight saving transition. */
 export function parseLocalTime(localTime: string): dayjs.Dayjs {
   return dayjs(`2024-01-10T${localTime}`);

@@ -1,6 +1,6 @@
+import { addDays } from '../../contract/localDate';
 import { DAILY_GOAL_SEC, STREAK_THRESHOLD_SEC } from '../../contract/limits';
 import type { User } from '../../contract/user';
-import { addDays } from './localTime';
 
 export interface Progress {
   todaySec: number;

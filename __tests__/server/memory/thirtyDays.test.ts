@@ -1,7 +1,7 @@
 /** One learner talks every evening from 1 to 30 March. The model never names a replaced fact. */
+import { addDays } from '../../../contract/localDate';
 import type { OpenerData } from '../../../functions/src/ai/prompts/openerPrompt';
 import type { FactProposal } from '../../../functions/src/domain/factProposal';
-import { addDays } from '../../../functions/src/domain/localDate';
 import { handleDeleteFact } from '../../../functions/src/handlers/deleteFact';
 import { createProposal, PROPOSALS } from '../../support/factFixtures';
 import { createTestLearner } from '../../support/sessionHarness';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
+import { addDays } from '../../../contract/localDate';
 import { findEventDates } from '../../../functions/src/domain/eventDate';
-import { addDays } from '../../../functions/src/domain/localDate';
 
 const TUESDAY = '2027-03-09';
 

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { addDays } from '../../../functions/src/domain/localDate';
+import { addDays } from '../../../contract/localDate';
 import {
   addTalkTime,
   type TalkTime,

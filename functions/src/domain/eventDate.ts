@@ -1,7 +1,7 @@
 import { parseDate } from 'chrono-node';
 import dayjs, { type Dayjs } from 'dayjs';
+import { LOCAL_DATE_FORMAT } from '../../../contract/localDate';
 import { findDatePhrases, MONTH_NAME } from './datePhrases';
-import { LOCAL_DATE_FORMAT } from './localDate';
 
 export interface EventDate {
   /** The last day of a period such as "next week", so that a plan never counts as past too early. */

@@ -1,4 +1,5 @@
 /** How a newly said fact relates to a stored one. */
+import { addDays } from '../../../contract/localDate';
 import {
   getSubjectKeys,
   getSubjectKeywords,
@@ -8,7 +9,6 @@ import {
 import type { VerifiedFact } from './factVerification';
 import { FOLLOW_UP_WINDOW_DAYS, isCoveredByPlan } from './followUp';
 import { countSharedItems, isNegated, isSubset } from './keywords';
-import { addDays } from './localDate';
 import { isPlanOrConcern, type StoredFact } from './storedFact';
 
 function sharesSubjectKey(first: FactContent, second: FactContent): boolean {

@@ -1,6 +1,6 @@
+import { addDays } from '../../../contract/localDate';
 import type { Topic } from '../../../contract/nudge';
 import { isSameSubject } from './factSubject';
-import { addDays } from './localDate';
 import { isPlanOrConcern, type StoredFact } from './storedFact';
 
 /** A plan that passed longer ago than this is no longer asked about. */

@@ -1,11 +1,10 @@
 import dayjs from 'dayjs';
 import timezonePlugin from 'dayjs/plugin/timezone';
 import utcPlugin from 'dayjs/plugin/utc';
+import { LOCAL_DATE_FORMAT } from '../../../contract/localDate';
 
 dayjs.extend(utcPlugin);
 dayjs.extend(timezonePlugin);
-
-export const LOCAL_DATE_FORMAT = 'YYYY-MM-DD';
 
 export function isValidTimeZone(timezone: string): boolean {
   try {
@@ -21,8 +20,4 @@ export function getLocalDate(epochMs: number, timezone: string): string {
 
 export function getLocalTime(epochMs: number, timezone: string): string {
   return dayjs(epochMs).tz(timezone).format('HH:mm');
-}
-
-export function addDays(localDate: string, dayCount: number): string {
-  return dayjs.utc(localDate).add(dayCount, 'day').format(LOCAL_DATE_FORMAT);
 }

@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
+import { addDays } from '../../../contract/localDate';
 import type { UserSettings } from '../../../contract/user';
-import { addDays, getLocalDate, isValidTimeZone } from './localDate';
+import { getLocalDate, isValidTimeZone } from './localDate';
 
 const MAX_UNOPENED_NUDGE_COUNT = 3;
 const PAUSE_DAY_COUNT = 7;

@@ -1,8 +1,8 @@
 import { z } from 'zod';
+import { addDays } from '../../../contract/localDate';
 import { STREAK_THRESHOLD_SEC } from '../../../contract/limits';
 import { localDateSchema } from '../../../contract/primitives';
 import type { User } from '../../../contract/user';
-import { addDays } from './localDate';
 
 /** Bounds the user document. A session can be saved this many active days late and still count. */
 const RETAINED_DATE_COUNT = 30;

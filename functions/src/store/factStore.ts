@@ -7,11 +7,11 @@ import {
   type Query,
   type Transaction,
 } from 'firebase-admin/firestore';
+import { addDays } from '../../../contract/localDate';
 import { MAX_PROMPT_FACT_COUNT } from '../../../contract/limits';
 import type { User } from '../../../contract/user';
 import { getSubjectKeys, type FactContent } from '../domain/factSubject';
 import { FOLLOW_UP_WINDOW_DAYS } from '../domain/followUp';
-import { addDays } from '../domain/localDate';
 import {
   applyEdit,
   FOLLOW_UP_CATEGORIES,
